@@ -54,6 +54,12 @@ function holdsTwoNumbers(text: string, region?: CountryCode): boolean {
     });
 }
 
+/** A few small countries have full numbers this short. Service codes such as 116117 begin with 1. */
+function isShortCode(text: string, number?: PhoneNumber): boolean {
+    if (text.startsWith('+') || countDigits(text) > LONGEST_SHORT_CODE) return false;
+    return text.startsWith('1') || !number?.isValid();
+}
+
 export function checkRegion(typed: string): Checked<CountryCode> {
     const value = typed.trim().toUpperCase();
     return isSupportedCountry(value) ? { value } : refuse('bad_region');
@@ -68,8 +74,7 @@ export function checkPhone(typed: string, region?: CountryCode): Checked<Phone> 
     if (holdsTwoNumbers(text, region)) return refuse('phone_two_numbers');
 
     const number = parse(text, region);
-    const national = !text.startsWith('+');
-    if (national && countDigits(text) <= LONGEST_SHORT_CODE && !number?.isValid()) return refuse('phone_short_code');
+    if (isShortCode(text, number)) return refuse('phone_short_code');
     if (number?.isPossible()) return { value: { phone: number.number, extension: number.ext ?? null } };
     if (/\p{L}/u.test(text) && !number) return refuse('phone_not_a_number');
     return refuse(LENGTH_PROBLEMS[validatePhoneNumberLength(text, region) ?? ''] ?? 'phone_not_a_number');
