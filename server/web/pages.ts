@@ -8,7 +8,6 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '@/server/context';
 
-const PAGE_FILE = /^([a-z][a-z-]*)\.html$/;
 const INLINE_SCRIPT = /<script\b(?![^>]*\ssrc=)[^>]*>([\s\S]*?)<\/script>/gi;
 const CONTENT_HASHED = /^(?:_expo\/static|assets)\//;
 
@@ -25,7 +24,7 @@ export async function serveWebApp(web: FastifyInstance, { settings, publicUrl, o
     if (!existsSync(root)) return output.error(`There is no web app in ${root}, so only the API is served.`);
 
     const files = readdirSync(root, { recursive: true, encoding: 'utf8' });
-    const pages = files.filter((file) => file.endsWith('.html')).map((file) => join(root, file));
+    const pages = files.filter((file) => file.endsWith('.html'));
     // People try the app over plain HTTP on their own network, which these two headers would break.
     const isHttps = publicUrl.startsWith('https:');
 
@@ -36,7 +35,7 @@ export async function serveWebApp(web: FastifyInstance, { settings, publicUrl, o
             useDefaults: false,
             directives: {
                 defaultSrc: ["'self'"],
-                scriptSrc: ["'self'", ...inlineScriptHashes(pages)],
+                scriptSrc: ["'self'", ...inlineScriptHashes(pages.map((page) => join(root, page)))],
                 // react-native-web writes its styles at run time.
                 styleSrc: ["'self'", "'unsafe-inline'"],
                 imgSrc: ["'self'", 'data:'],
@@ -51,6 +50,7 @@ export async function serveWebApp(web: FastifyInstance, { settings, publicUrl, o
     });
     await web.register(staticFiles, {
         root,
+        serve: false,
         preCompressed: true,
         cacheControl: false,
         setHeaders(reply, file) {
@@ -60,11 +60,8 @@ export async function serveWebApp(web: FastifyInstance, { settings, publicUrl, o
         },
     });
 
-    for (const file of files) {
-        const name = PAGE_FILE.exec(file)?.[1];
-        if (!name) continue;
-        web.get(name === 'index' ? '/' : `/${name}`, { schema: { hide: true } }, (_request, reply) =>
-            reply.sendFile(file),
-        );
-    }
+    web.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, ({ params: { '*': path } }, reply) => {
+        const page = `${path || 'index'}.html`;
+        return reply.sendFile(`/${pages.includes(page) ? page : path}`);
+    });
 }
