@@ -64,11 +64,10 @@ export function checkDate(typed: string): Checked<IsoDate> {
 
 const clockFormats = new Map<string, Intl.DateTimeFormat>();
 
-/** The wall clock in a zone. It asks Intl because dayjs's `.tz()` misreads instants on Hermes. */
-export function clockIn(timeZone: string, now: number): { date: IsoDate; hour: number } {
-    let format = clockFormats.get(timeZone);
-    if (!format) {
-        format = new Intl.DateTimeFormat('en-US', {
+function clockFormat(timeZone: string): Intl.DateTimeFormat {
+    const format =
+        clockFormats.get(timeZone) ??
+        new Intl.DateTimeFormat('en-US', {
             timeZone,
             year: 'numeric',
             month: '2-digit',
@@ -76,8 +75,23 @@ export function clockIn(timeZone: string, now: number): { date: IsoDate; hour: n
             hour: '2-digit',
             hourCycle: 'h23',
         });
-        clockFormats.set(timeZone, format);
-    }
-    const parts = Object.fromEntries(format.formatToParts(now).map(({ type, value }) => [type, value]));
+    clockFormats.set(timeZone, format);
+    return format;
+}
+
+/** The wall clock in a zone. It asks Intl because dayjs's `.tz()` misreads instants on Hermes. */
+export function clockIn(timeZone: string, now: number): { date: IsoDate; hour: number } {
+    const parts = Object.fromEntries(
+        clockFormat(timeZone)
+            .formatToParts(now)
+            .map(({ type, value }) => [type, value]),
+    );
     return { date: `${parts.year}-${parts.month}-${parts.day}`, hour: Number(parts.hour) % 24 };
+}
+
+/** A zone's old and new names count as one. */
+export function sameZone(one: string, other: string): boolean {
+    return (
+        one === other || clockFormat(one).resolvedOptions().timeZone === clockFormat(other).resolvedOptions().timeZone
+    );
 }

@@ -1,6 +1,15 @@
 import { covers, weekdayOf } from '@/src/domain/dates';
 import { isSchoolDay, type Walk } from '@/src/domain/schoolDays';
-import type { Counts, DayStatus, Plans, Routine, Status } from '@/src/domain/types';
+import {
+    LEGS,
+    type Counts,
+    type DayStatus,
+    type IsoDate,
+    type Leg,
+    type Plans,
+    type Routine,
+    type Status,
+} from '@/src/domain/types';
 
 export type Plan =
     | { source: 'day'; status: Status; day: DayStatus }
@@ -47,4 +56,12 @@ export function countStatuses(children: { id: string }[], planOf: PlanLookup): C
 export function loneRider<Rider extends { id: string }>(children: Rider[], planOf: PlanLookup): Rider | undefined {
     const riders = children.filter((child) => planOf(child.id).status === 'riding');
     return riders.length === 1 ? riders[0] : undefined;
+}
+
+/** Null on a weekend or holiday. */
+export function countsByLeg(board: Plans & { children: { id: string }[] }, date: IsoDate): Record<Leg, Counts> | null {
+    const [toSchool, home] = LEGS.map((leg) => plansFor(board, { date, leg }));
+    return toSchool && home
+        ? { AM: countStatuses(board.children, toSchool), PM: countStatuses(board.children, home) }
+        : null;
 }

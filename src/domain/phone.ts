@@ -89,6 +89,11 @@ export function formatPhone(phone: string, readerRegion?: string): string {
     return atHome ? number.formatNational() : number.formatInternational();
 }
 
+/** A stored number as text that `checkPhone` reads back unchanged. */
+export function typedForm(phone: string, extension: string | null): string {
+    return formatPhone(phone) + (extension ? ` ext. ${extension}` : '');
+}
+
 export function regionOfPhone(phone: string): CountryCode | undefined {
     return parsePhoneNumberFromString(phone)?.country;
 }

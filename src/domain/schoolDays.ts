@@ -26,6 +26,12 @@ export function schoolDayOnOrAfter(holidays: Holiday[], date: IsoDate): IsoDate 
     return day;
 }
 
+/** Steps over weekends but not holidays, whose banner is worth seeing. */
+export function neighbouringWeekday(date: IsoDate, direction: 1 | -1): IsoDate {
+    const next = addDays(date, direction);
+    return SCHOOL_WEEKDAYS.includes(weekdayOf(next)) ? next : neighbouringWeekday(next, direction);
+}
+
 /** What the Board shows until the user picks something else. */
 export function openingWalk(holidays: Holiday[], timeZone: string, now: number): Walk {
     const { date: today, hour } = clockIn(timeZone, now);

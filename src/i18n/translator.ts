@@ -1,6 +1,7 @@
 import { createInstance, type i18n as Translator } from 'i18next';
 
-import { DEFAULT_LOCALE, type Locale } from '@/src/domain/locales';
+import { DEFAULT_LOCALE, isRightToLeft, type Locale } from '@/src/domain/locales';
+import { isolate } from '@/src/i18n/bidi';
 import { catalogLoaders } from '@/src/i18n/catalogs';
 import en from '@/src/i18n/locales/en.json';
 
@@ -18,7 +19,8 @@ export function createTranslator(): Translator {
         fallbackLng: DEFAULT_LOCALE,
         resources: { en: { translation: en } },
         initAsync: false,
-        interpolation: { escapeValue: false },
+        // Nothing here becomes HTML, so the hook meant for escaping fences off each value's direction.
+        interpolation: { escape: (value) => isolate(value, isRightToLeft(translator.language)) },
     });
     return translator;
 }

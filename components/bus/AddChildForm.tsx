@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { useAction } from '@/components/hooks/useAction';
+import { useConfirmation } from '@/components/hooks/useConfirmation';
+import { useTextField } from '@/components/hooks/useField';
+import { useVoice } from '@/components/hooks/useVoice';
+import Card from '@/components/ui/Card';
+import SubmitButton from '@/components/ui/SubmitButton';
+import TextField from '@/components/ui/TextField';
+import { namesakesOf } from '@/src/domain/board';
+import { addChild } from '@/src/services/childrenApi';
+import { writeToBus } from '@/src/state/buses';
+import type { OpenBus } from '@/src/state/useBus';
+
+type Props = { bus: OpenBus; first: boolean };
+
+export default function AddChildForm({ bus, first }: Props): ReactElement {
+    const { t, format, names } = useVoice(bus.snapshot);
+    const field = useTextField('childName');
+    const [confirm, confirmation] = useConfirmation();
+
+    const create = async (name: string): Promise<void> => {
+        await writeToBus(bus.id, () => addChild(bus.id, name));
+        field.setText('');
+    };
+
+    const add = useAction(async () => {
+        const name = field.check();
+        if (!name) return;
+        const guardianIds = [
+            ...new Set(namesakesOf(bus.snapshot.children, name).flatMap((child) => child.guardianIds)),
+        ];
+        if (guardianIds.length === 0) return create(name);
+        confirm({
+            harmless: true,
+            title: t('children.sameTitle', { name }),
+            lines: [
+                guardianIds.includes(bus.userId)
+                    ? t('children.sameOwn', { name })
+                    : t('children.sameText', { name, guardians: format.list(guardianIds.map(names.member)) }),
+                t('children.sameWhy'),
+            ],
+            cancelLabel: t('children.same'),
+            confirmLabel: t('children.different'),
+            onConfirm: () => create(name),
+        });
+    });
+
+    return (
+        <Card>
+            <TextField
+                label={t('children.name')}
+                field={field}
+                autoCapitalize="words"
+                autoComplete="off"
+                onSubmitEditing={() => add.run()}
+            />
+            <SubmitButton action={add} icon="plus" tone={first ? 'main' : 'plain'} label={t('children.add')} />
+            {confirmation}
+        </Card>
+    );
+}

@@ -1,0 +1,14 @@
+import '@/src/i18n/pluralRules';
+
+import { setI18n } from 'react-i18next';
+
+import type { Locale } from '@/src/domain/locales';
+import { createTranslator, loadCatalog } from '@/src/i18n/translator';
+
+export const i18n = createTranslator();
+setI18n(i18n);
+
+export async function switchLanguage(locale: Locale): Promise<void> {
+    await loadCatalog(i18n, locale);
+    if (i18n.language !== locale) await i18n.changeLanguage(locale);
+}
