@@ -1,18 +1,17 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
 
 import GestureRoot from '@/components/layout/GestureRoot';
 import Shell from '@/components/layout/Shell';
 import ThemeProvider from '@/components/layout/ThemeProvider';
+import { i18n } from '@/src/i18n';
 import { launch } from '@/src/state/launch';
 import { useSession } from '@/src/state/session';
 
-export default function RootLayout(): ReactElement {
-    const restored = useSession((session) => session.restored);
+function Routes(): ReactElement {
     const signedIn = useSession((session) => session.user !== null);
     const hasProfile = useSession((session) => Boolean(session.user?.displayName));
-    useEffect(() => launch(), []);
-    if (!restored) return <Shell />;
 
     return (
         <GestureRoot>
@@ -38,4 +37,10 @@ export default function RootLayout(): ReactElement {
             </ThemeProvider>
         </GestureRoot>
     );
+}
+
+export default function RootLayout(): ReactElement {
+    const restored = useSession((session) => session.restored);
+    useEffect(() => launch(), []);
+    return <I18nextProvider i18n={i18n}>{restored ? <Routes /> : <Shell />}</I18nextProvider>;
 }

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
         paddingEnd: space.md,
     },
     plan: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
-    words: { flexGrow: 1, maxWidth: '100%' },
+    words: { flexGrow: 1, flexBasis: 110, maxWidth: '100%' },
     note: { width: '100%' },
 });

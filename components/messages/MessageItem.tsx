@@ -27,7 +27,7 @@ export default function MessageItem({
     const { t, names } = voice;
     if (data) {
         return (
-            <View accessible style={styles.entry}>
+            <View accessible role="article" style={styles.entry}>
                 <Icon name={iconOf(data)} size={16} />
                 <View style={styles.words}>
                     {entrySentences(data, authorId, voice).map((sentence) => (
@@ -42,7 +42,7 @@ export default function MessageItem({
     }
 
     return (
-        <Card own={own} style={styles.post}>
+        <Card own={own} role="article" style={styles.post}>
             <View accessible style={styles.words}>
                 <AppText variant="smallLabel">{t('board.source_day', { name: names.member(authorId), time })}</AppText>
                 {deletedAt ? (

@@ -1,12 +1,9 @@
 import '@/src/i18n/pluralRules';
 
-import { setI18n } from 'react-i18next';
-
 import type { Locale } from '@/src/domain/locales';
 import { createTranslator, loadCatalog } from '@/src/i18n/translator';
 
 export const i18n = createTranslator();
-setI18n(i18n);
 
 export async function switchLanguage(locale: Locale): Promise<void> {
     await loadCatalog(i18n, locale);
