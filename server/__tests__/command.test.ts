@@ -4,14 +4,14 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { busOf, clientFor, signIn } from '@/server/__tests__/support/client';
-import { useCommand } from '@/server/__tests__/support/command';
+import { bundledCommand } from '@/server/__tests__/support/command';
 import { tempDir } from '@/server/__tests__/support/database';
 import { startWorld } from '@/server/__tests__/support/world';
 import { seedDemo } from '@/server/demo/seed';
 import { todayIn } from '@/server/time';
 import { addDays } from '@/src/domain/dates';
 
-const command = useCommand();
+const command = bundledCommand();
 const saying = (code: number, words: string) => ({ code, output: expect.stringContaining(words) });
 
 test('help, and what is wrong with a command or a setting', async () => {

@@ -7,13 +7,13 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { between, busOf, clientFor, editOf, expectRefusal, signIn, woken } from '@/server/__tests__/support/client';
-import { useCommand } from '@/server/__tests__/support/command';
+import { bundledCommand } from '@/server/__tests__/support/command';
 import { emptyDatabase, onPostgres, runSql, tempDir } from '@/server/__tests__/support/database';
 import { startWorld } from '@/server/__tests__/support/world';
 import { DAY, todayIn } from '@/server/time';
 import { addDays } from '@/src/domain/dates';
 
-const command = useCommand();
+const command = bundledCommand();
 
 /** Any seven days hold five school days, so on both legs each edit writes ten rows, noted with its number. */
 function numberedEdit(child, number: number) {

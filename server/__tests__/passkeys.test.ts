@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { addPasskey, createAuthenticator } from '@/server/__tests__/support/authenticator';
+import { createAuthenticator } from '@/server/__tests__/support/authenticator';
 import { clientFor, expectRefusal } from '@/server/__tests__/support/client';
+import { addPasskey } from '@/server/__tests__/support/scene';
 import { START, startWorld } from '@/server/__tests__/support/world';
 import { MINUTE } from '@/server/time';
 
@@ -50,7 +51,7 @@ test('a repeated, late, foreign or wrongly signed answer fails', async () => {
     const used = await challenge();
     expect((await answer(key.get(used, ORIGIN))).status).toBe(200);
     await fails(key.get(used, ORIGIN));
-    await fails(key.get(await challenge(), 'https://other.example.org'));
+    await fails(key.get(await challenge(), ORIGIN, 'https://other.example.org'));
 
     const fresh = await challenge();
     const forged = key.get(fresh, ORIGIN);
@@ -78,5 +79,5 @@ test('the phone apps are vouched for, and the Android origin is accepted', async
         { target: { package_name: 'org.example.walk', sha256_cert_fingerprints: [FINGERPRINT] } },
     ]);
     const origin = `android:apk-key-hash:${Buffer.alloc(32, 0xab).toString('base64url')}`;
-    expect((await answer(key.get(await challenge(), origin))).status).toBe(200);
+    expect((await answer(key.get(await challenge(), ORIGIN, origin))).status).toBe(200);
 });

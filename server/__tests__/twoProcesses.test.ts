@@ -1,14 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
 import { busOf, clientFor, newCode, onDate, signIn, weekly, woken } from '@/server/__tests__/support/client';
-import { useCommand } from '@/server/__tests__/support/command';
+import { bundledCommand } from '@/server/__tests__/support/command';
 import { emptyDatabase, onPostgres, tempDir } from '@/server/__tests__/support/database';
 import { startMailServer } from '@/server/__tests__/support/smtp';
 import { startWorld } from '@/server/__tests__/support/world';
 import { todayIn } from '@/server/time';
 
 describe.runIf(onPostgres)('two servers on one database', () => {
-    const command = useCommand();
+    const command = bundledCommand();
     const statuses = async (replies) => (await Promise.all(replies)).map(({ status }) => status).sort();
 
     /** Both start at once on an empty database, and share no folder. */

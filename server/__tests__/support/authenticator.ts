@@ -5,8 +5,12 @@ import { isoCBOR } from '@simplewebauthn/server/helpers';
 const PRESENT_AND_VERIFIED = 0x05;
 const HAS_CREDENTIAL = 0x40;
 
+type Challenge = { challengeId: string; options: { challenge: string } };
+type Cbor = Parameters<typeof isoCBOR.encode>[0];
+
 const encode = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64url');
-const sha256 = (data) => hash('sha256', data, 'buffer');
+const sha256 = (data: string | Buffer) => hash('sha256', data, 'buffer');
+const cborMap = (...entries: [string | number, Cbor][]) => isoCBOR.encode(new Map(entries));
 
 /** One P-256 passkey in software, laid out as the WebAuthn specification says. */
 export function createAuthenticator() {
@@ -14,55 +18,45 @@ export function createAuthenticator() {
     const id = randomBytes(16);
     let counter = 0;
 
-    const clientData = (type, challenge, origin) => Buffer.from(JSON.stringify({ type, challenge, origin }));
-    const header = (rpId, flags) => Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, ++counter])]);
-    const credential = (response) => ({ id: encode(id), rawId: encode(id), type: 'public-key', response });
+    const clientData = (type: string, { options }: Challenge, origin: string) =>
+        Buffer.from(JSON.stringify({ type, challenge: options.challenge, origin }));
+    const header = (origin: string, flags: number) =>
+        Buffer.concat([sha256(new URL(origin).hostname), Buffer.from([flags, 0, 0, 0, ++counter])]);
+    const answer = ({ challengeId }: Challenge, response: Record<string, string>) => ({
+        challengeId,
+        response: { id: encode(id), rawId: encode(id), type: 'public-key', response },
+    });
 
     return {
-        create({ challengeId, options }, origin: string) {
-            const { x, y } = publicKey.export({ format: 'jwk' });
-            const point = [x, y].map((coordinate) => new Uint8Array(Buffer.from(coordinate, 'base64url')));
-            const coseKey = new Map([
-                [1, 2],
-                [3, -7],
-                [-1, 1],
-                [-2, point[0]],
-                [-3, point[1]],
-            ]);
+        create(challenge: Challenge, origin: string) {
+            const { x = '', y = '' } = publicKey.export({ format: 'jwk' });
+            const bytes = (coordinate: string) => new Uint8Array(Buffer.from(coordinate, 'base64url'));
             const authData = Buffer.concat([
-                header(options.rp.id, PRESENT_AND_VERIFIED | HAS_CREDENTIAL),
+                header(origin, PRESENT_AND_VERIFIED | HAS_CREDENTIAL),
                 Buffer.alloc(16),
                 Buffer.from([0, id.length]),
                 id,
-                isoCBOR.encode(coseKey),
+                cborMap([1, 2], [3, -7], [-1, 1], [-2, bytes(x)], [-3, bytes(y)]),
             ]);
-            const attestation = new Map([
+            const attestation = cborMap(
                 ['fmt', 'none'],
                 ['attStmt', new Map()],
                 ['authData', new Uint8Array(authData)],
-            ]);
-            const response = credential({
-                clientDataJSON: encode(clientData('webauthn.create', options.challenge, origin)),
-                attestationObject: encode(isoCBOR.encode(attestation)),
+            );
+            return answer(challenge, {
+                clientDataJSON: encode(clientData('webauthn.create', challenge, origin)),
+                attestationObject: encode(attestation),
             });
-            return { challengeId, response };
         },
-        get({ challengeId, options }, origin: string) {
-            const client = clientData('webauthn.get', options.challenge, origin);
-            const authData = header(options.rpId, PRESENT_AND_VERIFIED);
-            const response = credential({
+        /** `askedBy` is the page or app that asks, when it is not the site itself. */
+        get(challenge: Challenge, origin: string, askedBy = origin) {
+            const client = clientData('webauthn.get', challenge, askedBy);
+            const authData = header(origin, PRESENT_AND_VERIFIED);
+            return answer(challenge, {
                 clientDataJSON: encode(client),
                 authenticatorData: encode(authData),
                 signature: encode(sign('sha256', Buffer.concat([authData, sha256(client)]), privateKey)),
             });
-            return { challengeId, response };
         },
     };
-}
-
-export async function addPasskey(person, origin: string) {
-    const authenticator = createAuthenticator();
-    const challenge = await person.post('/auth/passkeys/register/options');
-    const passkey = await person.post('/auth/passkeys/register/verify', authenticator.create(challenge, origin));
-    return { ...authenticator, passkey };
 }

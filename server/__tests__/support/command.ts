@@ -8,9 +8,10 @@ import { build } from 'esbuild';
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 
 const ROOT = join(import.meta.dirname, '../../..');
+const ZONE_LIST = '@vvo/tzdb/time-zones-names.json';
 
 /** Bundles the `school-walk` command once for a test file, and runs it as processes of its own. */
-export function useCommand() {
+export function bundledCommand() {
     let folder: string;
     beforeAll(async () => {
         // Inside node_modules, where the bundle finds its packages.
@@ -22,15 +23,8 @@ export function useCommand() {
             bundle: true,
             platform: 'node',
             format: 'esm',
-            plugins: [
-                {
-                    name: 'packages',
-                    setup: (bundler) =>
-                        bundler.onResolve({ filter: /^@?\w/ }, ({ path }) =>
-                            path.endsWith('.json') ? undefined : { external: true },
-                        ),
-                },
-            ],
+            packages: 'external',
+            alias: { [ZONE_LIST]: join(ROOT, 'node_modules', ZONE_LIST) },
         });
     });
     afterAll(() => rmSync(folder, { recursive: true, force: true }));

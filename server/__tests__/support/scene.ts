@@ -1,5 +1,12 @@
-import { addPasskey } from '@/server/__tests__/support/authenticator';
+import { createAuthenticator } from '@/server/__tests__/support/authenticator';
 import { BUS, busOf, editOf, newCode, onDate, weekly } from '@/server/__tests__/support/client';
+
+export async function addPasskey(person, origin: string) {
+    const authenticator = createAuthenticator();
+    const challenge = await person.post('/auth/passkeys/register/options');
+    const passkey = await person.post('/auth/passkeys/register/verify', authenticator.create(challenge, origin));
+    return { ...authenticator, passkey };
+}
 
 /** A bus with one of everything, all of it the guardian's, and one caller of each kind. */
 export async function buildScene(world) {
