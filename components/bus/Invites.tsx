@@ -16,6 +16,7 @@ import SubmitButton from '@/components/ui/SubmitButton';
 import { leftToRight } from '@/src/i18n/bidi';
 import { useFormat } from '@/src/i18n/format';
 import { createInvite, fetchInvites, revokeInvite } from '@/src/services/busesApi';
+import { announce } from '@/src/services/device/display';
 import { newInviteCode } from '@/src/services/device/random';
 import type { OpenBus } from '@/src/state/useBus';
 import { useClock, useToday } from '@/src/state/walk';
@@ -44,6 +45,7 @@ export default function Invites({ bus: { id: busId, snapshot } }: Props): ReactE
         const { id, joinUrl } = await createInvite(busId, code);
         // In the fragment, the code reaches no server's log.
         setFresh({ id, code: `${code.slice(0, 4)}-${code.slice(4)}`, link: `${joinUrl}#${code}` });
+        announce(code);
         invites.reload();
     });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import ContactForm, { type ContactDraft } from '@/components/contacts/ContactForm';
 import OwnContactCard from '@/components/contacts/OwnContactCard';
+import { usePhoneRules } from '@/components/contacts/usePhoneRules';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
@@ -23,6 +24,9 @@ export default function MyContacts({ bus, switcher }: Props): ReactElement {
     const offline = useOffline();
     const myName = useSession((session) => session.user?.displayName ?? '');
     const [draft, setDraft] = useState<ContactDraft | null>(null);
+
+    // Loaded now, so that the form opens ready.
+    usePhoneRules();
 
     // A change made on another device shows up as a new revision.
     const { revision } = bus.snapshot;

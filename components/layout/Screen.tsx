@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AboveKeyboard from '@/components/layout/AboveKeyboard';
 import Header, { type HeaderProps } from '@/components/layout/Header';
 import OfflineTag from '@/components/layout/OfflineTag';
 import Tray from '@/components/layout/Tray';
@@ -60,11 +61,7 @@ export default function Screen({
     return (
         <View role="main" style={[styles.fill, safeArea, { backgroundColor: colors.page }, hidden && styles.hidden]}>
             <LinearGradient colors={[colors.backdropTop, colors.page]} style={styles.backdrop} />
-            <KeyboardAvoidingView
-                behavior="padding"
-                keyboardVerticalOffset={0}
-                style={[styles.column, { maxWidth: widths[width] }]}
-            >
+            <AboveKeyboard style={[styles.column, { maxWidth: widths[width] }]}>
                 <View style={styles.top}>
                     <Header {...header} />
                     {pinned}
@@ -75,7 +72,7 @@ export default function Screen({
                 </View>
                 {focused && <Tray />}
                 {footer && <View style={styles.footer}>{footer}</View>}
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/src/theme/context';
 import type { ToneName } from '@/src/theme/palette';
@@ -11,13 +11,19 @@ type Props = { name: IconName; tone?: ToneName; size?: number };
 
 const POINTING: IconName[] = ['chevron-left', 'chevron-right', 'send', 'log-out', 'rotate-ccw'];
 
+// On phones Text ignores aria-hidden.
+const UNSPOKEN = Platform.select<TextProps>({
+    web: { 'aria-hidden': true },
+    default: { accessible: false, accessibilityElementsHidden: true, importantForAccessibility: 'no-hide-descendants' },
+});
+
 /** Decoration only: whatever holds it carries the label. Plain text draws a long Board faster than Feather's component. */
 export default function Icon({ name, tone, size = 18 }: Props): ReactElement {
     const { colors, rightToLeft } = useTheme();
     const color = tone ? colors.tones[tone].ink : colors.heading;
     return (
         <Text
-            aria-hidden
+            {...UNSPOKEN}
             allowFontScaling={false}
             selectable={false}
             style={[

@@ -22,7 +22,7 @@ export const InputContext = createContext<{ Input: ComponentType<TextInputProps>
 
 export default function TextField({ label, field, compact, leftToRight, style, ...rest }: Props): ReactElement {
     const { Input } = use(InputContext);
-    const { colors } = useTheme();
+    const { colors, rightToLeft } = useTheme();
     const textStyle = useTextStyle('body');
     const box = useInputBox();
     return (
@@ -38,6 +38,7 @@ export default function TextField({ label, field, compact, leftToRight, style, .
                     textStyle,
                     styles.input,
                     box,
+                    rightToLeft && styles.alignedRight,
                     leftToRight && styles.leftToRight,
                     { color: colors.heading },
                     style,
@@ -50,5 +51,7 @@ export default function TextField({ label, field, compact, leftToRight, style, .
 
 const styles = StyleSheet.create({
     input: { paddingHorizontal: space.md, paddingVertical: space.md },
+    // Unlike Text, a phone's input does not mirror its alignment.
+    alignedRight: { textAlign: 'right' },
     leftToRight: { writingDirection: 'ltr' },
 });

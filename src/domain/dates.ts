@@ -62,13 +62,27 @@ export function checkDate(typed: string): Checked<IsoDate> {
     return dayjs.utc(value).format(ISO_DATE) === value ? { value } : refuse('bad_date');
 }
 
+// A phone that has had no updates knows these zones only by an earlier name.
+const EARLIER_ZONE_NAMES: Record<string, string> = {
+    'Europe/Kyiv': 'Europe/Kiev',
+    'America/Nuuk': 'America/Godthab',
+    'Asia/Yangon': 'Asia/Rangoon',
+    'Pacific/Kanton': 'Pacific/Enderbury',
+    'America/Ciudad_Juarez': 'America/Denver',
+};
+
+/** The name to give Intl for a zone. */
+export function zoneForIntl(timeZone: string): string {
+    return EARLIER_ZONE_NAMES[timeZone] ?? timeZone;
+}
+
 const clockFormats = new Map<string, Intl.DateTimeFormat>();
 
 function clockFormat(timeZone: string): Intl.DateTimeFormat {
     const format =
         clockFormats.get(timeZone) ??
         new Intl.DateTimeFormat('en-US', {
-            timeZone,
+            timeZone: zoneForIntl(timeZone),
             year: 'numeric',
             month: '2-digit',
             day: '2-digit',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDays, clockIn } from '@/src/domain/dates';
+import { addDays, clockIn, zoneForIntl } from '@/src/domain/dates';
 import { isRightToLeft, type Locale } from '@/src/domain/locales';
 import type { IsoDate } from '@/src/domain/types';
 import { i18n } from '@/src/i18n';
@@ -25,6 +25,7 @@ export type Formatter = {
 };
 
 const A_SUNDAY = '2023-01-01';
+const DAY = { day: 'numeric', month: 'short' } as const;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 function createFormatter(locale: Locale): Formatter {
@@ -70,11 +71,8 @@ function createFormatter(locale: Locale): Formatter {
         },
         moment: (instant, timeZone, today) => {
             const time = new Date(instant).getTime();
-            const sameDay = clockIn(timeZone, time).date === today;
-            return format(
-                time,
-                sameDay ? { ...TIME, timeZone } : { day: 'numeric', month: 'short', ...TIME, timeZone },
-            );
+            const day = clockIn(timeZone, time).date === today ? {} : DAY;
+            return format(time, { ...day, ...TIME, timeZone: zoneForIntl(timeZone) });
         },
         compare: new Intl.Collator(tag, { numeric: true }).compare,
     };

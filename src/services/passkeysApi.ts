@@ -1,20 +1,16 @@
 import type { Passkey, SignIn } from '@/src/domain/types';
 import { client } from '@/src/services/client';
+import { mayHavePasskeys } from '@/src/services/device/passkeySupport';
 import { FailureError } from '@/src/services/failure';
 
 type Authenticator = typeof import('react-native-passkeys');
 
-// Importing it throws where its native half is missing, as in Expo Go.
 function loadAuthenticator(): Promise<Authenticator> {
     return import('react-native-passkeys');
 }
 
 export async function passkeysAvailable(): Promise<boolean> {
-    try {
-        return (await loadAuthenticator()).isSupported();
-    } catch {
-        return false;
-    }
+    return mayHavePasskeys() && (await loadAuthenticator()).isSupported();
 }
 
 async function ceremony<Reply>(name: 'register' | 'assert', ask: 'create' | 'get'): Promise<Reply> {

@@ -1,0 +1,3 @@
+export function mayHavePasskeys(): boolean {
+    return isSecureContext;
+}
