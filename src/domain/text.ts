@@ -7,7 +7,9 @@ import { refuse, type Checked } from '@/src/domain/problems';
 const UNSTORABLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff\u202a-\u202e\u2066-\u2069]/gu;
 const INVISIBLE_EDGES =
     /^[\s\u200b\u200e\u200f\u2060]+|(?<![\s\u200b\u200e\u200f\u2060])[\s\u200b\u200e\u200f\u2060]+$/g;
-const VISIBLE = /[^\s\p{Cf}\p{M}\u2800\u3164]/u;
+const VISIBLE = /[^\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+// Format characters, and the joiners, fillers and variation selectors that draw nothing either.
+const INVISIBLE = /[\p{Cf}\u034f\u115f\u1160\ufe00-\ufe0f]/gu;
 const DIGIT = /\p{Nd}/u;
 // Room for the longest emoji, but not for one letter under thousands of accents.
 const MAX_UNITS_PER_CHARACTER = 20;
@@ -46,12 +48,14 @@ function digitValue(digit: string): number {
 export function toPlainCharacters(typed: string): string {
     return typed
         .normalize('NFKC')
-        .replace(/\p{Cf}/gu, '')
-        .replace(/[\p{Pd}\u2212\u30fc]/gu, '-')
+        .replace(INVISIBLE, '')
+        .replace(/[\p{Pd}\u02d7\u2043\u2212\u2500\u2796\u30fc]/gu, '-')
         .replace(/\p{Nd}/gu, (digit) => String(digitValue(digit)))
         .trim();
 }
 
+// With Hebrew and Arabic vowel points and the Arabic stretching stroke. Indic vowel signs are letters, and stay.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0640\u064b-\u065f\u0670]/g;
 // Letters whose "accent" Unicode does not split off.
 const BARE_LETTERS: Record<string, string> = {
     ø: 'o',
@@ -71,7 +75,8 @@ export function foldText(text: string): string {
     return text
         .normalize('NFKD')
         .toLowerCase()
-        .replace(/[\u0300-\u036f\u064b-\u065f\p{Cf}]/gu, '')
+        .replace(INVISIBLE, '')
+        .replace(ACCENTS, '')
         .replace(/[øłđðıßæœς’]/g, (letter) => BARE_LETTERS[letter] ?? letter)
         .replace(/[\s_]+/g, ' ')
         .trim();
