@@ -6,6 +6,7 @@ import { FailureError, type Failure } from '@/src/services/failure';
 
 export const TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
+const RULE_STATUSES = [400, 409];
 
 type Hooks = {
     token: () => string | null;
@@ -33,21 +34,29 @@ function isForEarlierSignIn(config?: InternalAxiosRequestConfig): boolean {
 
 /** Only a refusal in the API's own words counts as one. Anything else is a proxy or a Wi-Fi portal speaking. */
 function failureFrom(response?: AxiosResponse): Failure {
-    const { error, field, max, kept } = response?.data ?? {};
-    if (!response || typeof error !== 'string') {
-        const serverBroke = response && response.status >= 500 && !GATEWAY_STATUSES.includes(response.status);
-        return { code: serverBroke ? 'server_error' : 'unreachable' };
-    }
-    const code = PROBLEM_CODES.find((known) => known === error);
-    if (response.status === 401) return { code: 'signed_out' };
-    if (response.status >= 500) return { code: code === 'mail_failed' ? code : 'server_error' };
-    return { code: code ?? (response.status === 429 ? 'too_many_requests' : 'bad_input'), field, max, kept };
+    if (!response) return { code: 'unreachable' };
+    const { status } = response;
+    const { error, message, field, max, kept } = response.data ?? {};
+    const inApiForm = typeof error === 'string' && typeof message === 'string' && /^[a-z_]+$/.test(error);
+    const code = PROBLEM_CODES.find((known) => inApiForm && known === error);
+
+    if (status >= 500 && code === 'mail_failed') return { code };
+    if (status >= 500) return { code: !code && GATEWAY_STATUSES.includes(status) ? 'unreachable' : 'server_error' };
+    if (code) return { code, field, max, kept };
+    // A later server may have rules that this app has no name for.
+    return inApiForm && RULE_STATUSES.includes(status) ? { code: 'bad_input', field } : { code: 'unreachable' };
 }
 
 function fail(failure: Failure): never {
     hooks.onReachable(failure.code !== 'unreachable');
-    if (failure.code === 'signed_out') hooks.onSignedOut();
+    // A stray call made while signed out must not undo a sign-in that is under way.
+    if (failure.code === 'signed_out' && hooks.token()) hooks.onSignedOut();
     throw new FailureError(failure);
+}
+
+/** A portal can answer 200 in JSON too, so a reply that replaces stored data must first look like the API's. */
+export function requireGenuine(looksRight: boolean): void {
+    if (!looksRight) fail({ code: 'unreachable' });
 }
 
 client.interceptors.request.use(
@@ -63,7 +72,8 @@ client.interceptors.request.use(
 client.interceptors.response.use(
     (response) => {
         if (isForEarlierSignIn(response.config)) throw new FailureError({ code: 'signed_out' });
-        if (response.data && typeof response.data !== 'object') fail({ code: 'unreachable' });
+        const { status, data } = response;
+        requireGenuine(status === 204 || status === 304 || (typeof data === 'object' && data !== null));
         hooks.onReachable(true);
         return response;
     },

@@ -14,6 +14,12 @@ export function failureOf(error: unknown): Failure {
     return error instanceof FailureError ? error.failure : { code: 'device' };
 }
 
+/** Null for a call cut short by a sign-out, which is nothing to show to whoever signs in next. */
+export function failureToShow(error: unknown): Failure | null {
+    const failure = failureOf(error);
+    return failure.code === 'signed_out' ? null : failure;
+}
+
 const PASSING: Failure['code'][] = ['unreachable', 'device', 'server_error', 'mail_failed', 'too_many_requests'];
 
 /** Whether the same request may succeed later. */

@@ -1,6 +1,6 @@
 import type { SignIn, User } from '@/src/domain/types';
 import { endSignIn, eraseAccount, fetchAccount, patchAccount, type AccountChange } from '@/src/services/accountApi';
-import { connectClient } from '@/src/services/client';
+import { connectClient, requireGenuine } from '@/src/services/client';
 import { readStored, writeStored } from '@/src/services/device/storage';
 import { readToken, writeToken } from '@/src/services/device/tokenVault';
 import { readSavedBuses, useBuses } from '@/src/state/buses';
@@ -11,7 +11,7 @@ import { readQueue, useEditQueue, wipeQueues } from '@/src/state/editQueue';
 import { unregisterDevice } from '@/src/state/notifications';
 import { adoptPreferences } from '@/src/state/preferences';
 import { wipeSaved } from '@/src/state/savedCopy';
-import { useSession } from '@/src/state/session';
+import { currentUserId, useSession } from '@/src/state/session';
 import { useDrafts } from '@/src/state/thread';
 import { useToasts } from '@/src/state/toasts';
 import { usePickedWalk } from '@/src/state/walk';
@@ -68,7 +68,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function beginSession({ token, user }: SignIn): Promise<void> {
-    await Promise.all([wipeSaved(), wipeQueues(user.id)]);
+    // A token left by an interrupted sign-out must never be paired with this user.
+    await Promise.all([writeToken(null), wipeSaved(), wipeQueues(user.id)]);
     await writeStored(USER_KEY, user);
     await writeToken(token);
     await adoptPreferences(user).catch(() => undefined);
@@ -76,6 +77,7 @@ export async function beginSession({ token, user }: SignIn): Promise<void> {
 }
 
 async function keepUser(user: User): Promise<void> {
+    requireGenuine(user.id === currentUserId());
     useSession.setState({ user });
     await Promise.all([writeStored(USER_KEY, user), adoptPreferences(user)]);
 }

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import type { Bus, BusSummary, IsoDate, Snapshot } from '@/src/domain/types';
 import { i18n } from '@/src/i18n';
 import { fetchBuses } from '@/src/services/busesApi';
-import { failureOf, type Failure } from '@/src/services/failure';
+import { requireGenuine } from '@/src/services/client';
+import { failureOf, failureToShow, type Failure } from '@/src/services/failure';
 import { fetchSnapshot, type SnapshotRequest } from '@/src/services/plansApi';
 import { dropSaved, readAllSaved, readSaved, save } from '@/src/state/savedCopy';
 import { showToast } from '@/src/state/toasts';
@@ -48,6 +49,16 @@ export async function readSavedBuses(userId: string): Promise<Partial<Buses>> {
     return { list, currentId, confirmedAt: confirmedAt ?? {}, copies: byId };
 }
 
+/** Takes up a later copy that another tab has saved. */
+export async function adoptSavedCopy(busId: string): Promise<void> {
+    const saved = await readSaved<BusCopy>(`bus.${busId}`);
+    const { copies } = useBuses.getState();
+    const shown = copies[busId];
+    if (saved && shown && saved.snapshot.revision > shown.snapshot.revision) {
+        useBuses.setState({ copies: { ...copies, [busId]: saved } });
+    }
+}
+
 export function selectBus(currentId: string | null): void {
     if (currentId === useBuses.getState().currentId) return;
     useBuses.setState({ currentId, copyFailure: null, reachBack: undefined });
@@ -60,13 +71,21 @@ export function reachBackTo(date: IsoDate): void {
 
 // A reply that was on its way when a bus was lost or joined describes the time before.
 let membershipChanges = 0;
+let lastListTurn = 0;
+let shownListTurn = 0;
+/** The copies that the device refused to store. */
+const unsaved = new WeakSet<BusCopy>();
+
+function anyUnsaved(copies: Buses['copies']): boolean {
+    return Object.values(copies).some((copy) => unsaved.has(copy));
+}
 
 export async function forgetBus(busId: string): Promise<void> {
     membershipChanges += 1;
     const { copies, currentId, list } = useBuses.getState();
     const { [busId]: _forgotten, ...others } = copies;
     const remaining = list && list.filter((bus) => bus.id !== busId);
-    useBuses.setState({ copies: others, list: remaining });
+    useBuses.setState({ copies: others, list: remaining, storageFull: anyUnsaved(others) });
     if (currentId === busId) selectBus(null);
     await Promise.all([dropSaved(`bus.${busId}`), dropSaved(`draft.${busId}`), save('buses', remaining)]);
 }
@@ -84,18 +103,29 @@ export function enterBus({ id }: Bus): void {
 
 export async function refreshList(): Promise<void> {
     const changesBefore = membershipChanges;
+    const turn = ++lastListTurn;
     let list: BusSummary[];
     try {
         list = await fetchBuses();
+        requireGenuine(Array.isArray(list));
     } catch (error) {
-        useBuses.setState({ listFailure: failureOf(error) });
+        if (turn > shownListTurn) useBuses.setState({ listFailure: failureToShow(error) });
         throw error;
     }
     if (changesBefore !== membershipChanges) return refreshList();
+    // An overtaken list may lack a bus that was joined on another device.
+    if (turn < shownListTurn) return;
+    shownListTurn = turn;
 
     useBuses.setState({ list, listFailure: null });
     const lost = Object.keys(useBuses.getState().copies).filter((busId) => !list.some((bus) => bus.id === busId));
     await Promise.all([save('buses', list), ...lost.map(loseBus)]);
+}
+
+async function saveCopy(busId: string, copy: BusCopy): Promise<void> {
+    if (await save(`bus.${busId}`, copy)) unsaved.delete(copy);
+    else unsaved.add(copy);
+    useBuses.setState(({ copies }) => ({ storageFull: anyUnsaved(copies) }));
 }
 
 async function keepCopy(busId: string, fresh: BusCopy | null): Promise<void> {
@@ -104,7 +134,8 @@ async function keepCopy(busId: string, fresh: BusCopy | null): Promise<void> {
         confirmedAt: { ...confirmedAt, [busId]: Date.now() },
         copyFailure: null,
     }));
-    if (fresh) useBuses.setState({ storageFull: !(await save(`bus.${busId}`, fresh)) });
+    const copy = useBuses.getState().copies[busId];
+    if (copy && (fresh || unsaved.has(copy))) await saveCopy(busId, copy);
     await save('confirmed', useBuses.getState().confirmedAt);
 }
 
@@ -112,14 +143,15 @@ export async function refreshBus(busId: string, request: Pick<SnapshotRequest, '
     const { copies, currentId, reachBack } = useBuses.getState();
     const before = copies[busId];
     const changesBefore = membershipChanges;
-    let fresh: BusCopy | null;
+    let fresh: BusCopy | null = null;
     try {
         const from = busId === currentId ? reachBack : undefined;
         fresh = await fetchSnapshot(busId, { ...request, etag: before?.etag, from });
+        requireGenuine(!fresh || fresh.snapshot.bus?.id === busId);
     } catch (error) {
         const { code } = failureOf(error);
-        if (code === 'not_member' || code === 'not_found') return loseBus(busId);
-        throw error;
+        if (code !== 'not_member' && code !== 'not_found') throw error;
+        if (changesBefore === membershipChanges) return loseBus(busId);
     }
     if (changesBefore !== membershipChanges) return refreshBus(busId, { signal: request.signal });
 

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
 import type { OwnContact } from '@/src/domain/types';
+import { requireGenuine } from '@/src/services/client';
 import * as api from '@/src/services/contactsApi';
-import { failureOf, type Failure } from '@/src/services/failure';
+import { failureToShow, type Failure } from '@/src/services/failure';
 import { refreshBus } from '@/src/state/buses';
 import { readSaved, save } from '@/src/state/savedCopy';
 
@@ -18,22 +19,25 @@ export async function readSavedContacts(userId: string): Promise<Partial<OwnCont
     return { contacts: await readSaved<OwnContact[]>('contacts', userId) };
 }
 
-let version = 0;
+let lastTurn = 0;
+let shownTurn = 0;
 
-function keep(contacts: OwnContact[]): Promise<unknown> {
-    version += 1;
+/** A list that was asked for before the one on screen would flip a confirmed switch back. */
+async function keep(contacts: OwnContact[], turn: number): Promise<void> {
+    if (turn < shownTurn) return;
+    shownTurn = turn;
     useOwnContacts.setState({ contacts, failure: null });
-    return save('contacts', contacts);
+    await save('contacts', contacts);
 }
 
 export async function refreshContacts(): Promise<void> {
-    const versionBefore = version;
+    const turn = ++lastTurn;
     try {
         const contacts = await api.fetchContacts();
-        // A reply that left before a confirmed change would flip its switch back.
-        if (versionBefore === version) await keep(contacts);
+        requireGenuine(Array.isArray(contacts));
+        await keep(contacts, turn);
     } catch (error) {
-        useOwnContacts.setState({ failure: failureOf(error) });
+        if (turn > shownTurn) useOwnContacts.setState({ failure: failureToShow(error) });
     }
 }
 
@@ -42,7 +46,9 @@ async function confirm(contactId: string, confirmed: OwnContact | null): Promise
     const known = useOwnContacts.getState().contacts ?? [];
     const contacts = known.filter((contact) => contact.id !== contactId);
     if (confirmed) contacts.splice(confirmed.position, 0, confirmed);
-    await keep(contacts);
+    await keep(contacts, ++lastTurn);
+    // Replies to two changes can cross, and the list may not have loaded yet.
+    void refreshContacts();
 
     const before = known.find((contact) => contact.id === contactId);
     const busIds = new Set([before, confirmed].flatMap((contact) => contact?.sharedBusIds ?? []));

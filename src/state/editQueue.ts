@@ -2,10 +2,11 @@ import { create } from 'zustand';
 
 import { applyEdit } from '@/src/domain/applyEdit';
 import type { Edit, EditReply, Snapshot } from '@/src/domain/types';
+import { requireGenuine } from '@/src/services/client';
 import { readAllStored, removeAllStored, removeStored, writeStored } from '@/src/services/device/storage';
-import { failureOf, FailureError, mayPass, type Failure } from '@/src/services/failure';
+import { failureOf, FailureError, failureToShow, mayPass, type Failure } from '@/src/services/failure';
 import { postEdit } from '@/src/services/plansApi';
-import { refreshBus } from '@/src/state/buses';
+import { adoptSavedCopy, refreshBus } from '@/src/state/buses';
 import { retryDelay } from '@/src/state/connection';
 import { currentUserId } from '@/src/state/session';
 
@@ -45,8 +46,20 @@ function inOrder(edits: QueuedEdit[]): QueuedEdit[] {
     return edits.sort((one, other) => one.order - other.order || one.madeAt - other.madeAt);
 }
 
+/** Answers that a full device could not store. After a restart the edit is sent again, and gets the same one. */
+const unstored = new Map<string, QueuedEdit>();
+
 export async function readQueue(userId: string): Promise<QueuedEdit[]> {
-    return inOrder(await readAllStored<QueuedEdit>(`${QUEUE_GROUP}${userId}.`));
+    const stored = await readAllStored<QueuedEdit>(`${QUEUE_GROUP}${userId}.`);
+    return inOrder(stored.map((queued) => unstored.get(keyOf(queued)) ?? queued));
+}
+
+/** The buses with an edit on screen that is about to be lifted off the Board. */
+function busesLosingEdits(next: QueuedEdit[]): string[] {
+    const staying = new Set(next.filter(({ stage }) => stage !== 'refused').map(keyOf));
+    const { edits } = useEditQueue.getState();
+    const lifted = edits.filter((queued) => queued.stage !== 'refused' && !staying.has(keyOf(queued)));
+    return [...new Set(lifted.map(({ busId }) => busId))];
 }
 
 let lastTurn: Promise<unknown> = Promise.resolve();
@@ -58,6 +71,8 @@ function changeQueue(change?: (stored: QueuedEdit[]) => Promise<void>): Promise<
         if (!userId) return;
         if (change) await change(await readQueue(userId));
         const edits = await readQueue(userId);
+        // If another tab settled the edit, only the copy which that tab saved holds it.
+        await Promise.all(busesLosingEdits(edits).map(adoptSavedCopy));
         if (userId === currentUserId()) useEditQueue.setState({ edits });
     });
     lastTurn = turn.catch(() => undefined);
@@ -72,7 +87,9 @@ export function reloadQueue(): Promise<void> {
 function advance(queued: QueuedEdit, next: QueuedEdit | null): Promise<void> {
     return changeQueue(async (stored) => {
         if (!stored.some((other) => other.edit.id === queued.edit.id && other.stage === queued.stage)) return;
-        await (next ? writeStored(keyOf(queued), next) : removeStored(keyOf(queued)));
+        const key = keyOf(queued);
+        unstored.delete(key);
+        await (next ? writeStored(key, next).catch(() => unstored.set(key, next)) : removeStored(key));
     });
 }
 
@@ -82,6 +99,7 @@ export function dismissRefusal(queued: QueuedEdit): Promise<void> {
 
 export async function wipeQueues(exceptUserId?: string): Promise<void> {
     await lastTurn;
+    unstored.clear();
     await removeAllStored(QUEUE_GROUP, exceptUserId && `${QUEUE_GROUP}${exceptUserId}.`);
 }
 
@@ -110,12 +128,16 @@ async function send(queued: QueuedEdit): Promise<void> {
     let next: QueuedEdit;
     try {
         const reply = await postEdit(queued.busId, queued.edit, Math.max(0, Date.now() - queued.madeAt));
+        requireGenuine(Array.isArray(reply.kept));
         next = { ...queued, stage: 'sent', reply };
     } catch (error) {
         const failure = failureOf(error);
         if (mayPass(failure) || failure.code === 'signed_out') throw error;
         next = { ...queued, stage: 'refused', failure, partly: false };
     }
+    const kept = next.stage === 'sent' ? next.reply.kept : next.failure.kept;
+    // The card goes straight to the plan that won, and not by way of the one that both replaced.
+    if (kept?.length) await refreshBus(queued.busId).catch(() => undefined);
     await advance(queued, next);
 }
 
@@ -149,7 +171,7 @@ async function drain(): Promise<void> {
         useEditQueue.setState({ stalled: null });
     } catch (error) {
         if (!currentUserId()) return;
-        useEditQueue.setState({ stalled: failureOf(error) });
+        useEditQueue.setState({ stalled: failureToShow(error) });
         retryTimer = setTimeout(sendQueue, retryDelay(failures++));
     } finally {
         sending = null;
