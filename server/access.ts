@@ -1,5 +1,5 @@
-import { findStanding, type Claim, type Standing } from '@/server/auth/callers';
 import { isIdle } from '@/server/auth/sessions';
+import type { Claim, Standing } from '@/server/auth/standings';
 import type { Context } from '@/server/context';
 import { countRows } from '@/server/db/queries';
 import type { Write } from '@/server/db/store';
@@ -29,10 +29,11 @@ function decide(claim: Claim, standing: Standing | undefined, access: Access, no
     return { tokenHash, userId, sessionId, lastUsedAt, busId, role, timeZone, revisionTag };
 }
 
-export function admit(context: Context, claim: Claim, access: Role, write?: Write): Promise<BusCaller>;
-export function admit(context: Context, claim: Claim, access: Access, write?: Write): Promise<Caller>;
-export async function admit({ store, clock }: Context, claim: Claim, access: Access, write?: Write): Promise<Caller> {
-    return decide(claim, await findStanding(store, write?.db ?? store.db, claim), access, clock());
+export function admit(context: Context, claim: Claim, access: Role): Promise<BusCaller>;
+export function admit(context: Context, claim: Claim, access: Access): Promise<Caller>;
+export async function admit({ standings, clock }: Context, claim: Claim, access: Access): Promise<Caller> {
+    const now = clock();
+    return decide(claim, await standings.recall(claim, now), access, now);
 }
 
 /** Asks again under the locks, since a removal or sign-out may have come in between. */
@@ -45,7 +46,8 @@ export function writeAs<Result>(
     return context.store.write(async (write) => {
         await write.lock('user', claim.userId);
         if (claim.busId) await write.lock('bus', claim.busId);
-        return work({ ...write, ...(await admit(context, claim, access, write)) });
+        const standing = await context.standings.lookUp(write.db, claim);
+        return work({ ...write, ...decide(claim, standing, access, write.now) });
     });
 }
 

@@ -1,3 +1,4 @@
+import type { Standings } from '@/server/auth/standings';
 import type { Store } from '@/server/db/store';
 import type { Output } from '@/server/log';
 import type { Mailer } from '@/server/mail/mailer';
@@ -14,6 +15,7 @@ export type Context = {
     clock: Clock;
     output: Output;
     store: Store;
+    standings: Standings;
     snapshots: Snapshots;
     keyedHash: KeyedHash;
     /** Null without `SMTP_URL`. */

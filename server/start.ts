@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import type { FastifyInstance } from 'fastify';
 
+import { Standings } from '@/server/auth/standings';
 import type { Context } from '@/server/context';
 import { openStore } from '@/server/db/store';
 import { buildApp } from '@/server/http/app';
@@ -50,6 +51,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
             clock,
             output,
             store,
+            standings: new Standings(store),
             snapshots: new Snapshots(store),
             keyedHash: await loadKeyedHash(settings, store.db),
             mailer: smtpUrl ? await createMailer(smtpUrl, new URL(publicUrlOn(port)).hostname, mailFrom) : null,

@@ -74,6 +74,7 @@ test('the phone apps are vouched for, and the Android origin is accepted', async
     const { world, key, challenge, answer } = await setUp();
     expect(await world.anyone.get('/.well-known/apple-app-site-association')).toEqual({
         webcredentials: { apps: ['TEAM123456.org.example.walk'] },
+        applinks: { details: [{ appIDs: ['TEAM123456.org.example.walk'], components: [{ '/': '/join-bus' }] }] },
     });
     expect(await world.anyone.get('/.well-known/assetlinks.json')).toMatchObject([
         { target: { package_name: 'org.example.walk', sha256_cert_fingerprints: [FINGERPRINT] } },

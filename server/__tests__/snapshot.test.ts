@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { busOf, expectRefusal, onDate, weekly, woken } from '@/server/__tests__/support/client';
+import { busOf, clientFor, expectRefusal, onDate, weekly, woken } from '@/server/__tests__/support/client';
 import { startWorld } from '@/server/__tests__/support/world';
 import { DAY } from '@/server/time';
 
-async function setUp() {
-    const world = await startWorld();
+async function setUp(options = {}) {
+    const world = await startWorld(options);
     const [pat, sam] = await world.people('Pat', 'Sam');
     const bus = await busOf(pat, [sam]);
     const fetchAs = (reader, headers = {}, query = '') =>
@@ -83,6 +83,24 @@ test('a held request is answered by the change itself', async () => {
     const { reply } = await world.hold(bus, sam);
     await bus.set(pat, mo, 'sick', onDate('2027-01-12'));
     expect((await woken(reply)).body.dayStatuses).toMatchObject([{ status: 'sick' }]);
+});
+
+test('a reader who was let in a moment ago is refused straight after signing out, or stepping down', async () => {
+    const { pat, sam, bus, fetchAs } = await setUp();
+    await pat.patch(`${bus.path}/members/${sam.id}`, { role: 'organizer' });
+    await sam.get(`${bus.path}/invites`);
+    await pat.patch(`${bus.path}/members/${sam.id}`, { role: 'member' });
+    await expectRefusal(sam.send('GET', `${bus.path}/invites`), 403, 'not_organizer');
+    await bus.snapshot(sam);
+    await sam.post('/auth/signout');
+    await expectRefusal(fetchAs(sam), 401, 'signed_out');
+});
+
+test('a removal by another process on the same database ends a held request', async () => {
+    const { world, pat, sam, bus } = await setUp({ onDisk: true });
+    const { reply } = await world.hold(bus, sam);
+    await clientFor(await startWorld({ database: world.database }), pat.token).delete(`${bus.path}/members/${sam.id}`);
+    await expectRefusal(woken(reply), 403, 'not_member');
 });
 
 test('access is checked again before a held reply is sent', async () => {

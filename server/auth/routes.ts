@@ -26,6 +26,6 @@ export const authRoutes: Route[] = [
     route('POST /auth/signout', {
         summary: 'End this sign-in',
         access: 'signedIn',
-        handle: ({ caller, write }) => write(({ db }) => endSession(db, caller.tokenHash)),
+        handle: ({ context, caller }) => endSession(context, caller.tokenHash),
     }),
 ];

@@ -2,7 +2,6 @@ import { hash, randomUUID } from 'node:crypto';
 
 import type { Context } from '@/server/context';
 import type { Write } from '@/server/db/store';
-import type { Db } from '@/server/db/tables';
 import { logFailure } from '@/server/log';
 import { randomToken } from '@/server/secret';
 import { DAY, HOUR, timestamp } from '@/server/time';
@@ -26,8 +25,9 @@ export async function startSession({ db, at }: Write, userId: string): Promise<s
     return token;
 }
 
-export async function endSession(db: Db, tokenHash: string): Promise<void> {
-    await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+export async function endSession({ store, standings }: Context, tokenHash: string): Promise<void> {
+    await store.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    standings.forgetAll();
 }
 
 export function isIdle(lastUsedAt: Timestamp, now: number): boolean {

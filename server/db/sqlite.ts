@@ -5,9 +5,11 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import type { BusChanges } from '@/server/db/changes';
 import type { Engine } from '@/server/db/engine';
 import type { Tables } from '@/server/db/tables';
 import { IN_MEMORY } from '@/server/settings';
+import { SECOND } from '@/server/time';
 
 // Longer statements are bulk inserts, which seldom come twice with the same number of rows.
 const LONGEST_CACHED_SQL = 2000;
@@ -24,7 +26,24 @@ function privateFileIn(dataDir: string): string {
     return file;
 }
 
-export function openSqlite(dataDir: string): Engine {
+/** The file is meant for one server. If another program writes to it all the same, that is noticed within a second. */
+function watchForOtherWriters(connection: Database.Database, changes: BusChanges): NodeJS.Timeout {
+    const versionNow = () => {
+        try {
+            return connection.pragma('data_version', { simple: true });
+        } catch {
+            return undefined;
+        }
+    };
+    let seen = versionNow();
+    return setInterval(() => {
+        const version = versionNow();
+        if (version !== seen) changes.wakeAll();
+        seen = version;
+    }, SECOND);
+}
+
+export function openSqlite(dataDir: string, changes: BusChanges): Engine {
     const connection = new Database(dataDir === IN_MEMORY ? IN_MEMORY : privateFileIn(dataDir));
     for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
         connection.pragma(pragma);
@@ -43,6 +62,8 @@ export function openSqlite(dataDir: string): Engine {
     };
     const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
 
+    const watch = watchForOtherWriters(connection, changes);
+
     // One process with one connection runs one transaction at a time, so there is nobody to lock out or tell.
     return {
         name: 'sqlite',
@@ -50,6 +71,9 @@ export function openSqlite(dataDir: string): Engine {
         lock: async () => {},
         announce: async () => {},
         isRetryable: () => false,
-        close: () => db.destroy(),
+        close() {
+            clearInterval(watch);
+            return db.destroy();
+        },
     };
 }

@@ -22,6 +22,8 @@ export type Write = {
 
 export class Store {
     readonly db: Db;
+    /** Whether `changes` hears of every write before it is acknowledged. */
+    readonly isOnlyWriter: boolean;
 
     constructor(
         private readonly engine: Engine,
@@ -29,6 +31,7 @@ export class Store {
         readonly changes: BusChanges,
     ) {
         this.db = engine.db;
+        this.isOnlyWriter = engine.name === 'sqlite';
     }
 
     /** Several queries that see one state of the database. */
@@ -71,7 +74,7 @@ export async function openStore({ databaseUrl, dataDir }: Settings, clock: Clock
     const changes = new BusChanges();
     const engine = databaseUrl
         ? await (await import('@/server/db/postgres')).openPostgres(databaseUrl, changes)
-        : openSqlite(dataDir);
+        : openSqlite(dataDir, changes);
     try {
         await migrate(engine);
     } catch (error) {

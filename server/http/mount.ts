@@ -2,8 +2,8 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 
 import { admit, writeAs, type Caller } from '@/server/access';
-import type { Claim } from '@/server/auth/callers';
 import { hashToken, isUseDue, recordUse } from '@/server/auth/sessions';
+import type { Claim } from '@/server/auth/standings';
 import type { Context } from '@/server/context';
 import { failureReply } from '@/server/http/replies';
 import type { Route } from '@/server/http/route';

@@ -13,13 +13,17 @@ export function passkeyOrigins({ publicUrl, settings }: Context): string[] {
 
 export const associationRoutes: Route[] = [
     route('GET /.well-known/apple-app-site-association', {
-        summary: 'The iOS apps that may use this site’s passkeys',
+        summary: 'The iOS apps that may use this site’s passkeys and open its invite links',
         access: 'anyone',
-        reply: z.object({ webcredentials: z.object({ apps: z.array(z.string()) }) }),
-        handle: async ({ context }) => ({ webcredentials: { apps: context.settings.appleAppIds } }),
+        reply: z.object({ webcredentials: z.object({ apps: z.array(z.string()) }), applinks: z.looseObject({}) }),
+        async handle({ context }) {
+            const apps = context.settings.appleAppIds;
+            const details = [{ appIDs: apps, components: [{ '/': '/join-bus' }] }];
+            return { webcredentials: { apps }, applinks: { details } };
+        },
     }),
     route('GET /.well-known/assetlinks.json', {
-        summary: 'The Android app that may use this site’s passkeys',
+        summary: 'The Android app that may use this site’s passkeys and open its invite links',
         access: 'anyone',
         reply: z.array(z.object({ relation: z.array(z.string()), target: z.looseObject({}) })),
         async handle({ context }) {

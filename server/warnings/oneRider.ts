@@ -67,12 +67,12 @@ async function checkBus(context: Context, write: Write, busId: string, timeZone:
 export async function warnLoneRiders(context: Context): Promise<void> {
     const { store, clock, stopping } = context;
     // Fixed for the round, so that buses which keep changing can't keep it going.
-    const startedAt = timestamp(clock());
+    const startedAt = clock();
     while (!stopping.aborted) {
         const batch = await store.db
             .selectFrom('buses')
             .select('id')
-            .where('checkAt', '<=', startedAt)
+            .where('checkAt', '<=', timestamp(Math.min(startedAt, clock())))
             .orderBy('checkAt')
             .limit(BUSES_PER_WRITE)
             .execute();
