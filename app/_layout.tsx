@@ -32,6 +32,7 @@ function Routes(): ReactElement {
                         <Stack.Screen name="my-children" />
                         <Stack.Screen name="bus-settings" />
                         <Stack.Screen name="settings" />
+                        <Stack.Screen name="my-contacts" />
                     </Stack.Protected>
                 </Stack>
             </ThemeProvider>

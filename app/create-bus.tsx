@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BusForm from '@/components/bus/BusForm';
+import { useCreateOnce } from '@/components/hooks/useCreateOnce';
 import { goBack } from '@/components/layout/navigation';
 import Screen from '@/components/layout/Screen';
 import AppText from '@/components/ui/AppText';
@@ -12,8 +13,9 @@ import { enterBus } from '@/src/state/buses';
 
 export default function CreateBusScreen(): ReactElement {
     const { t } = useTranslation();
+    const createOnce = useCreateOnce();
     const create = async (details: BusDetails): Promise<void> => {
-        enterBus(await createBus(details));
+        enterBus(await createOnce(details, createBus));
         router.replace('/my-children');
     };
     return (

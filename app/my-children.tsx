@@ -7,7 +7,6 @@ import ChildSettings from '@/components/bus/ChildSettings';
 import SharePrompt from '@/components/contacts/SharePrompt';
 import BusScreen from '@/components/layout/BusScreen';
 import AppText from '@/components/ui/AppText';
-import Button from '@/components/ui/Button';
 import { childrenOf, sortByName } from '@/src/domain/board';
 import { useFormat } from '@/src/i18n/format';
 import type { OpenBus } from '@/src/state/useBus';
@@ -23,13 +22,9 @@ function MyChildren({ bus }: { bus: OpenBus }): ReactElement {
             {children.map((child) => (
                 <ChildSettings key={child.id} bus={bus} child={child} />
             ))}
-            <AddChildForm bus={bus} first={none} />
-            {!none && sharesNothing && <SharePrompt overTabs />}
-            <Button
-                tone={none ? 'plain' : 'main'}
-                label={t('children.toBoard')}
-                onPress={() => router.dismissTo('/board')}
-            />
+            <AddChildForm bus={bus} first={none} onDone={() => router.dismissTo('/board')}>
+                {!none && sharesNothing && <SharePrompt overTabs />}
+            </AddChildForm>
         </>
     );
 }

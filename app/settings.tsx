@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -57,6 +58,7 @@ export default function SettingsScreen(): ReactElement | null {
             <Passkeys />
             <Section title={t('settings.account')}>
                 <AppText variant="small">{t('settings.signedInAs', { email: user.email })}</AppText>
+                <ChevronRow icon="phone" label={t('contacts.view_mine')} onPress={() => router.push('/my-contacts')} />
                 <SignOutButton />
                 <Button tone="danger" icon="trash-2" label={t('settings.delete')} onPress={askToDelete} />
             </Section>

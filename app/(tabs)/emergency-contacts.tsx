@@ -9,14 +9,14 @@ import MyContacts from '@/components/contacts/MyContacts';
 import BusScreen from '@/components/layout/BusScreen';
 import Choice from '@/components/ui/Choice';
 
-// Whoever opens the tab in a hurry wants the bus's numbers, not the form that was last in use.
+// Whoever opens the tab in a hurry wants all the bus's numbers, not the last search or form.
 function resetViewOnLeaving(): () => void {
-    return () => useContactsView.setState({ view: 'bus' });
+    return () => useContactsView.setState(useContactsView.getInitialState());
 }
 
 export default function EmergencyContactsScreen(): ReactElement {
     const { t } = useTranslation();
-    const { view } = useContactsView();
+    const view = useContactsView((state) => state.view);
     useFocusEffect(resetViewOnLeaving);
 
     const switcher = (
@@ -29,7 +29,7 @@ export default function EmergencyContactsScreen(): ReactElement {
     );
 
     return (
-        <BusScreen tab ownScroll width="board" title={t('contacts.title')} pinned={<EmergencyNotice />}>
+        <BusScreen tab ownScroll quiet width="board" title={t('contacts.title')} pinned={<EmergencyNotice />}>
             {(bus) =>
                 view === 'bus' ? (
                     <BusContacts bus={bus} switcher={switcher} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ChildCard from '@/components/board/ChildCard';
@@ -10,13 +10,14 @@ import WalkPicker from '@/components/board/WalkPicker';
 import WalkSummary from '@/components/board/WalkSummary';
 import CallSheet from '@/components/contacts/CallSheet';
 import { usePhoneRules } from '@/components/contacts/usePhoneRules';
+import { useLasting } from '@/components/hooks/useLasting';
 import { useVoice } from '@/components/hooks/useVoice';
 import AppText from '@/components/ui/AppText';
 import ChevronRow from '@/components/ui/ChevronRow';
 import List from '@/components/ui/List';
 import { childrenOf, groupChildren, sortByName, type BoardGroup } from '@/src/domain/board';
 import { plansFor } from '@/src/domain/effectiveStatus';
-import type { Child } from '@/src/domain/types';
+import { LEGS, type Child } from '@/src/domain/types';
 import { openEditor } from '@/src/state/editor';
 import { useEditQueue } from '@/src/state/editQueue';
 import type { OpenBus } from '@/src/state/useBus';
@@ -43,12 +44,7 @@ export default function Board({ bus }: Props): ReactElement {
     const [callingFor, setCallingFor] = useState<string | null>(null);
 
     // Numbers should be readable the moment they are needed, but not at the cost of the first cards.
-    const [settled, setSettled] = useState(false);
-    usePhoneRules(settled);
-    useEffect(() => {
-        const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-        return () => clearTimeout(timer);
-    }, []);
+    usePhoneRules(useLasting(true, SETTLE_MS));
 
     const children = sortByName(snapshot.children, format.compare);
     const planOf = uncovered ? null : plansFor(snapshot, walk);
@@ -57,8 +53,12 @@ export default function Board({ bus }: Props): ReactElement {
     const facesAM = planOf && planFaces(bus, { date: walk.date, leg: 'AM' }, today, unsent, voice);
     const facesPM = planOf && planFaces(bus, { date: walk.date, leg: 'PM' }, today, unsent, voice);
 
-    const edit = (childId: string): void =>
-        openEditor({ busId: bus.id, childIds: [childId], legs: [walk.leg], scope: { type: 'date', date: walk.date } });
+    const edit = (childId: string): void => {
+        // Sick is set for both walks in one go, so it is undone in one go too.
+        const sickAllDay = [facesAM, facesPM].every((faces) => faces?.(childId).status === 'sick');
+        const legs = sickAllDay ? [...LEGS] : [walk.leg];
+        openEditor({ busId: bus.id, childIds: [childId], legs, scope: { type: 'date', date: walk.date } });
+    };
 
     const renderRow = (row: Row): ReactElement => {
         if (typeof row === 'string') {

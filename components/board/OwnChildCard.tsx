@@ -45,14 +45,14 @@ export default function OwnChildCard({ childId, name, faces, nothingShared, onEd
                 onPress={() => onEdit(childId)}
                 style={styles.plan}
             >
-                <View style={styles.top}>
+                <View aria-hidden style={styles.top}>
                     <View style={styles.words}>
                         <AppText variant="heading">{name}</AppText>
                         {oneCaption && <Caption face={AM} />}
                     </View>
                     <Icon name="edit-2" />
                 </View>
-                <View style={[styles.legs, !cramped && styles.sideBySide]}>
+                <View aria-hidden style={[styles.legs, !cramped && styles.sideBySide]}>
                     {LEGS.map((leg) => (
                         <View key={leg} style={[styles.leg, !cramped && styles.words]}>
                             <AppText variant="tiny">{t(`legs.${leg}`)}</AppText>

@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, type ReactElement } from 'react';
 
 import CountTiles from '@/components/board/CountTiles';
 import EmergencyNotice from '@/components/contacts/EmergencyNotice';
@@ -8,6 +9,8 @@ import { holidayOn, type Walk } from '@/src/domain/schoolDays';
 import type { IsoDate, Snapshot } from '@/src/domain/types';
 import type { Voice } from '@/src/i18n/sentences';
 import { feelWarning } from '@/src/services/device/haptics';
+import { warningKey } from '@/src/state/notifications';
+import { dismissSoon, useToasts } from '@/src/state/toasts';
 
 type Props = { snapshot: Snapshot; walk: Walk; today: IsoDate; planOf: PlanLookup | null; voice: Voice };
 
@@ -23,6 +26,12 @@ export default function WalkSummary({
     useEffect(() => {
         if (riderId) feelWarning();
     }, [riderId]);
+
+    // The alert about this very walk has done its work once the Board shows it.
+    const alert = useToasts(({ toasts }) =>
+        toasts.find(({ key }) => key === warningKey({ busId: snapshot.bus.id, ...walk })),
+    );
+    useFocusEffect(useCallback(() => alert && dismissSoon(alert), [alert]));
 
     if (!planOf) {
         const holiday = holidayOn(snapshot.holidays, walk.date);

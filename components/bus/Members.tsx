@@ -53,7 +53,7 @@ export default function Members({ bus }: Props): ReactElement {
                                 small
                                 tone="plain"
                                 label={t('busSettings.promote')}
-                                spokenLabel={t('busSettings.promoteName', { name })}
+                                spokenLabel={`${t('busSettings.promote')}: ${name}`}
                                 onPress={() => askToPromote(userId, name)}
                             />
                         )}

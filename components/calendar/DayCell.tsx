@@ -43,7 +43,14 @@ export default function DayCell({ date: day }: Props): ReactElement | null {
             {holiday !== undefined && (
                 <>
                     <Icon name="sun" tone={tone} size={14} />
-                    <AppText variant="footnote" tone={tone} numberOfLines={1} selectable={false} maxScale={1}>
+                    <AppText
+                        aria-hidden
+                        variant="footnote"
+                        tone={tone}
+                        numberOfLines={1}
+                        selectable={false}
+                        maxScale={1}
+                    >
                         {holiday}
                     </AppText>
                 </>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/components/hooks/useAction';
+import { useCreateOnce } from '@/components/hooks/useCreateOnce';
 import { useTextField } from '@/components/hooks/useField';
 import AppText from '@/components/ui/AppText';
 import FailureBanner from '@/components/ui/FailureBanner';
@@ -20,12 +21,13 @@ export default function HolidayForm({ busId, today, firstDay, onClose }: Props):
     const { t } = useTranslation();
     const label = useTextField('holidayLabel');
     const [range, setRange] = useState<DateRange>({ startDate: firstDay, endDate: firstDay });
+    const createOnce = useCreateOnce();
     const problem = rangeProblem(range, today);
 
     const save = useAction(async () => {
         const text = label.check();
         if (!text || problem) return;
-        await writeToBus(busId, () => addHoliday(busId, { ...range, label: text }));
+        await writeToBus(busId, () => createOnce({ ...range, label: text }, (holiday) => addHoliday(busId, holiday)));
         onClose();
     });
 

@@ -16,9 +16,9 @@ import { deleteHoliday } from '@/src/services/plansApi';
 import { writeToBus } from '@/src/state/buses';
 import type { OpenBus } from '@/src/state/useBus';
 
-type Props = { bus: OpenBus; today: IsoDate; month: DateRange; suggested: IsoDate | null };
+type Props = { bus: OpenBus; today: IsoDate; month: DateRange; suggested: IsoDate | null; onFormClosed: () => void };
 
-export default function Holidays({ bus, today, month, suggested }: Props): ReactElement {
+export default function Holidays({ bus, today, month, suggested, onFormClosed }: Props): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const [adding, setAdding] = useState(false);
@@ -57,7 +57,10 @@ export default function Holidays({ bus, today, month, suggested }: Props): React
                     busId={bus.id}
                     today={today}
                     firstDay={suggested ?? (covers(month, today) ? today : month.startDate)}
-                    onClose={() => setAdding(false)}
+                    onClose={() => {
+                        setAdding(false);
+                        onFormClosed();
+                    }}
                 />
             )}
             {confirmation}

@@ -119,6 +119,7 @@ export default function MonthView({ bus }: Props): ReactElement {
                 today={today}
                 month={{ startDate: month, endDate: addDays(addMonths(month, 1), -1) }}
                 suggested={firstTap}
+                onFormClosed={() => setFirstTap(null)}
             />
         </>
     );

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { dayLabel } from '@/components/board/dayLabel';
 import StatusPill from '@/components/board/StatusPill';
+import { useContactsView } from '@/components/contacts/contactsView';
 import FamilyContacts from '@/components/contacts/FamilyContacts';
 import { useVoice } from '@/components/hooks/useVoice';
 import AppText from '@/components/ui/AppText';
@@ -26,7 +27,7 @@ export default function BusContacts({ bus: { snapshot }, switcher }: Props): Rea
     const { columns } = useLayout();
     const { walk, today } = useWalk(snapshot);
     const saved = useBuses((buses) => !buses.storageFull);
-    const [text, setText] = useState('');
+    const text = useContactsView((state) => state.search);
     const planOf = walk.date < snapshot.from ? null : plansFor(snapshot, walk);
 
     const described = familiesOf({ ...snapshot, children: sortByName(snapshot.children, format.compare) })
@@ -60,7 +61,7 @@ export default function BusContacts({ bus: { snapshot }, switcher }: Props): Rea
                         inputMode="search"
                         autoCorrect={false}
                         label={t('contacts.search')}
-                        field={{ text, setText }}
+                        field={{ text, setText: (search) => useContactsView.setState({ search }) }}
                     />
                 </>
             }

@@ -7,6 +7,7 @@ import PhoneNumber from '@/components/contacts/PhoneNumber';
 import { useCountries } from '@/components/contacts/useCountries';
 import { usePhoneRules, type PhoneRules } from '@/components/contacts/usePhoneRules';
 import { useAction } from '@/components/hooks/useAction';
+import { useCreateOnce } from '@/components/hooks/useCreateOnce';
 import { useField, useTextField } from '@/components/hooks/useField';
 import AppText from '@/components/ui/AppText';
 import ChevronRow from '@/components/ui/ChevronRow';
@@ -42,10 +43,12 @@ function Form({ draft, onClose, title, rules }: Props & { title: string; rules: 
     const understood = rules.checkPhone(phone.text, region).value;
     const country = countries.find(({ value }) => value === region);
 
+    const createOnce = useCreateOnce();
     const save = useAction(async () => {
         const [cleanName, cleanRelation, number] = [name.check(), relation.check(), phone.check()];
         if (!cleanName || !cleanRelation || !number) return;
-        await saveContact({ name: cleanName, relation: cleanRelation, phone: phone.text, region }, draft.id);
+        const details = { name: cleanName, relation: cleanRelation, phone: phone.text, region };
+        await (draft.id ? saveContact(details, draft.id) : createOnce(details, saveContact));
         onClose();
     });
 

@@ -37,15 +37,15 @@ export default function ContactRow({ contact: { name, relation, phone, extension
                     <AppText variant="label">{name}</AppText>
                     {cramped && callButton}
                     <AppText variant="small">{t('contacts.sharedBy', { relation, name: sharedBy })}</AppText>
-                    <Inline style={styles.number}>
-                        <View style={styles.digits}>
-                            <PhoneNumber phone={phone} extension={extension} />
-                        </View>
-                        <CopyButton iconOnly label={t('contacts.copyName', { name })} text={phone} />
-                    </Inline>
                 </View>
                 {!cramped && callButton}
             </View>
+            <Inline style={styles.number}>
+                <View style={styles.digits}>
+                    <PhoneNumber phone={phone} extension={extension} />
+                </View>
+                <CopyButton iconOnly label={t('contacts.copyName', { name })} text={phone} />
+            </Inline>
             {undialled && (
                 <>
                     <Banner text={t('contacts.cannotDial')} />
@@ -57,10 +57,10 @@ export default function ContactRow({ contact: { name, relation, phone, extension
 }
 
 const styles = StyleSheet.create({
-    contact: { gap: space.sm },
+    contact: { gap: space.xs },
     row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     words: { flex: 1 },
-    number: { gap: 0, marginVertical: -space.xs },
+    number: { gap: 0 },
     digits: { maxWidth: '100%' },
-    call: { minHeight: 60, marginVertical: space.xs },
+    call: { minHeight: 56 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
@@ -15,19 +15,14 @@ type Props = {
     tone?: ToneName;
 };
 
-// It never scrolls away, so it grows with the user's text size only while it leaves room for the Call buttons.
-const AREA_AT_USUAL_SIZE = 125_000;
-
 export default function EmergencyNotice({ form = 'full', tone }: Props): ReactElement {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const { cramped } = useLayout();
-    const { width, height } = useWindowDimensions();
-    const maxScale = Math.max(1, Math.sqrt((width * height) / AREA_AT_USUAL_SIZE));
 
     if (form === 'line') {
         return (
-            <AppText variant="footnote" tone={tone} centered={!tone} maxScale={tone ? undefined : maxScale}>
+            <AppText variant="footnote" tone={tone} centered={!tone}>
                 {t('notice.line')}
             </AppText>
         );
@@ -37,10 +32,10 @@ export default function EmergencyNotice({ form = 'full', tone }: Props): ReactEl
         <View accessible role="note" style={[styles.notice, { backgroundColor: colors.tones.notice.fill }]}>
             {!cramped && <Icon name="info" tone="notice" size={20} />}
             <View style={styles.words}>
-                <AppText variant="smallLabel" tone="notice" maxScale={maxScale}>
+                <AppText variant="smallLabel" tone="notice">
                     {t('notice.title')}
                 </AppText>
-                <AppText variant="small" tone="notice" maxScale={maxScale}>
+                <AppText variant="small" tone="notice">
                     {t('notice.body')}
                 </AppText>
             </View>

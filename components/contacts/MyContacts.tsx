@@ -16,7 +16,8 @@ import { refreshContacts, useOwnContacts } from '@/src/state/contacts';
 import { useSession } from '@/src/state/session';
 import type { OpenBus } from '@/src/state/useBus';
 
-type Props = { bus: OpenBus; switcher: ReactElement };
+/** Settings opens it with no bus, so that contacts can be deleted after leaving the last one. */
+type Props = { bus?: OpenBus; switcher?: ReactElement };
 
 export default function MyContacts({ bus, switcher }: Props): ReactElement {
     const { t } = useTranslation();
@@ -29,7 +30,7 @@ export default function MyContacts({ bus, switcher }: Props): ReactElement {
     usePhoneRules();
 
     // A change made on another device shows up as a new revision.
-    const { revision } = bus.snapshot;
+    const revision = bus?.snapshot.revision;
     useEffect(() => void refreshContacts(), [revision]);
 
     const addButtons = (

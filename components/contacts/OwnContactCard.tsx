@@ -18,7 +18,7 @@ import { useOffline } from '@/src/state/connection';
 import { moveContact, removeContact } from '@/src/state/contacts';
 import type { OpenBus } from '@/src/state/useBus';
 
-type Props = { contact: OwnContact; all: OwnContact[]; bus: OpenBus; onEdit: () => void };
+type Props = { contact: OwnContact; all: OwnContact[]; bus?: OpenBus; onEdit: () => void };
 
 export default function OwnContactCard({ contact, all, bus, onEdit }: Props): ReactElement {
     const { t } = useTranslation();
@@ -28,7 +28,7 @@ export default function OwnContactCard({ contact, all, bus, onEdit }: Props): Re
     const move = useAction((position: number) => moveContact(contact.id, position));
     const { id, name, relation, phone, extension, sharedBusIds } = contact;
     const index = all.indexOf(contact);
-    const buses = [bus.snapshot.bus, ...(list ?? []).filter((other) => other.id !== bus.id)];
+    const buses = [...(bus ? [bus.snapshot.bus] : []), ...(list ?? []).filter((other) => other.id !== bus?.id)];
 
     const askToDelete = (): void =>
         confirm({
@@ -83,7 +83,7 @@ export default function OwnContactCard({ contact, all, bus, onEdit }: Props): Re
                 )}
             </Inline>
             <FailureBanner failure={move.failure} onRetry={move.retry} />
-            <Divider />
+            {buses.length > 0 && <Divider />}
             {buses.map((each) => (
                 <ShareSwitch key={each.id} contact={contact} bus={each} />
             ))}

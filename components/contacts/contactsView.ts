@@ -2,5 +2,8 @@ import { create } from 'zustand';
 
 export const CONTACTS_VIEWS = ['bus', 'mine'] as const;
 
-/** Which half of Emergency contacts shows. */
-export const useContactsView = create<{ view: (typeof CONTACTS_VIEWS)[number] }>(() => ({ view: 'bus' }));
+/** Which half of Emergency contacts shows, and what is searched for. */
+export const useContactsView = create<{ view: (typeof CONTACTS_VIEWS)[number]; search: string }>(() => ({
+    view: 'bus',
+    search: '',
+}));

@@ -30,7 +30,7 @@ type Props = { bus: OpenBus; request: EditorRequest };
 
 const LEG_CHOICES = ['AM', 'PM', 'both'] as const;
 /** The most lines, and the least room, with which the preview can stay beside Save. */
-const PINNED_PREVIEW = { sentences: 5, height: 640 };
+const PINNED_PREVIEW = { sentences: 5, height: 740 };
 
 export default function StatusEditor({ bus, request }: Props): ReactElement {
     const { snapshot } = bus;

@@ -11,7 +11,7 @@ import { syncNow } from '@/src/state/sync';
 import { useBus, type OpenBus } from '@/src/state/useBus';
 import { useLayout } from '@/src/theme/useLayout';
 
-type Props = Pick<ScreenProps, 'title' | 'width' | 'pinned' | 'footer' | 'ownScroll'> & {
+type Props = Pick<ScreenProps, 'title' | 'width' | 'pinned' | 'footer' | 'ownScroll' | 'quiet'> & {
     /** One of the four tabs, as opposed to a screen opened from their menu. */
     tab?: boolean;
     children: (bus: OpenBus) => ReactNode;

@@ -9,6 +9,7 @@ import AboveKeyboard from '@/components/layout/AboveKeyboard';
 import Header, { type HeaderProps } from '@/components/layout/Header';
 import OfflineTag from '@/components/layout/OfflineTag';
 import Tray from '@/components/layout/Tray';
+import Bar from '@/components/ui/Bar';
 import Scroller from '@/components/ui/Scroller';
 import { setWindowTitle } from '@/src/services/device/display';
 import { useTheme } from '@/src/theme/context';
@@ -26,6 +27,8 @@ export type ScreenProps = HeaderProps & {
     aboveTabs?: boolean;
     /** Shows when the current bus was last saved, in the offline tag. */
     inBus?: boolean;
+    /** News waits until the user is on another screen. */
+    quiet?: boolean;
     children: ReactNode;
 };
 
@@ -36,6 +39,7 @@ export default function Screen({
     ownScroll,
     aboveTabs,
     inBus,
+    quiet,
     children,
     ...header
 }: ScreenProps): ReactElement {
@@ -64,14 +68,16 @@ export default function Screen({
             <AboveKeyboard style={[styles.column, { maxWidth: widths[width] }]}>
                 <View style={styles.top}>
                     <Header {...header} />
-                    {pinned}
+                    <Bar>{pinned}</Bar>
                     <OfflineTag inBus={inBus} />
                 </View>
                 <View style={styles.fill}>
                     {ownScroll ? children : <Scroller contentContainerStyle={styles.content}>{children}</Scroller>}
                 </View>
-                {focused && <Tray />}
-                {footer && <View style={styles.footer}>{footer}</View>}
+                <Bar>
+                    {focused && !quiet && <Tray />}
+                    {footer && <View style={styles.footer}>{footer}</View>}
+                </Bar>
             </AboveKeyboard>
         </View>
     );

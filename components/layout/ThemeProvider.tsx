@@ -28,6 +28,7 @@ export default function ThemeProvider({ children }: Props): ReactElement {
         highContrast,
         line: highContrast ? 2 : 1,
         textScale,
+        maxTextScale: undefined,
         rightToLeft,
         spacedCapitals: !JOINED_SCRIPTS.includes(locale),
     };

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useLasting } from '@/components/hooks/useLasting';
 import RefusalBanner from '@/components/layout/RefusalBanner';
 import Banner from '@/components/ui/Banner';
 import Scroller from '@/components/ui/Scroller';
 import { useBuses } from '@/src/state/buses';
+import { SLOW_AFTER_MS } from '@/src/state/connection';
 import { useEditQueue } from '@/src/state/editQueue';
 import { syncNow } from '@/src/state/sync';
 import { dismissToast, useToasts } from '@/src/state/toasts';
@@ -18,9 +20,11 @@ export default function Tray(): ReactElement | null {
     const { edits, stalled } = useEditQueue();
     const storageFull = useBuses((buses) => buses.storageFull);
     const refused = edits.filter((queued) => queued.stage === 'refused');
-    const unsent = stalled ? edits.filter((queued) => queued.stage === 'waiting').length : 0;
+    const waiting = edits.filter((queued) => queued.stage === 'waiting').length;
+    const slow = useLasting(waiting > 0, SLOW_AFTER_MS);
+    const unsent = stalled || slow ? waiting : 0;
     // "Saved" beside a refusal or an unsent edit would mislead.
-    const shown = toasts.filter((toast) => toast.key !== 'saved' || refused.length + unsent === 0);
+    const shown = toasts.filter((toast) => toast.key !== 'saved' || refused.length + waiting === 0);
     if (refused.length + unsent + shown.length === 0 && !storageFull) return null;
 
     return (

@@ -30,14 +30,15 @@ export default function AppText({
     style,
     ...rest
 }: Props): ReactElement {
-    const { colors } = useTheme();
-    const textStyle = useTextStyle(variant, maxScale);
+    const { colors, maxTextScale } = useTheme();
+    const limit = maxScale ?? maxTextScale;
+    const textStyle = useTextStyle(variant, limit);
     const color = tone ? colors.tones[tone].ink : colorOf(colors, variant);
     return (
         <Text
             role={level && 'heading'}
             aria-level={level}
-            maxFontSizeMultiplier={maxScale}
+            maxFontSizeMultiplier={limit}
             style={[textStyle, styles.text, centered && styles.centered, { color }, style]}
             {...rest}
         />

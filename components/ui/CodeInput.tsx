@@ -41,6 +41,7 @@ export default function CodeInput({ label, length, value, onChange, problem, ...
                 value={value}
                 onChangeText={take}
                 rootStyle={styles.cells}
+                textInputStyle={styles.input}
                 RootProps={Platform.select<object>({ web: { dir: 'ltr' }, default: {} })}
                 renderCell={({ index, symbol, isFocused }) => (
                     <View
@@ -48,7 +49,7 @@ export default function CodeInput({ label, length, value, onChange, problem, ...
                         aria-hidden
                         style={[styles.cell, box, isFocused && { borderColor: colors.heading, borderWidth: 3 }]}
                     >
-                        <AppText variant="title" maxScale={BAR_TEXT_SCALE}>
+                        <AppText variant="heading" maxScale={BAR_TEXT_SCALE}>
                             {symbol}
                         </AppText>
                     </View>
@@ -60,6 +61,8 @@ export default function CodeInput({ label, length, value, onChange, problem, ...
 }
 
 const styles = StyleSheet.create({
-    cells: { gap: space.xs, ...Platform.select({ web: {}, default: { direction: 'ltr' as const } }) },
+    cells: { gap: 3, ...Platform.select({ web: {}, default: { direction: 'ltr' as const } }) },
+    // The library leaves it faintly visible, which only iOS needs.
+    input: Platform.select({ web: { opacity: 0 }, default: {} }),
     cell: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: space.md },
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,31 @@ import { useTheme } from '@/src/theme/context';
 import { radius, space, widths } from '@/src/theme/metrics';
 import { useLayout } from '@/src/theme/useLayout';
 
+declare const CloseWatcher: undefined | (new () => { onclose: () => void; destroy: () => void });
+
+/** Android's back gesture closes the sheet instead of leaving the page. Escape is Modal's to handle. */
+function useBackGesture(active: boolean, onBack: () => void): void {
+    const latest = useRef(onBack);
+    useEffect(() => {
+        latest.current = onBack;
+    });
+    useEffect(() => {
+        if (!active || typeof CloseWatcher === 'undefined' || !matchMedia('(pointer: coarse)').matches)
+            return undefined;
+        let watcher: InstanceType<typeof CloseWatcher>;
+        // A watcher fires once, and the sheet may stay to ask about typed text.
+        const watch = (): void => {
+            watcher = new CloseWatcher();
+            watcher.onclose = () => {
+                watch();
+                latest.current();
+            };
+        };
+        watch();
+        return () => watcher.destroy();
+    }, [active]);
+}
+
 /** The phone's sheet has no dialog role, focus trap or Escape on the web, and Modal has all three. */
 export default function Sheet(props: SheetProps): ReactElement {
     const { colors, line, highContrast } = useTheme();
@@ -16,6 +41,7 @@ export default function Sheet(props: SheetProps): ReactElement {
     const { wide } = useLayout();
     const insets = useSafeAreaInsets();
     const focused = useIsFocused();
+    useBackGesture(focused, requestClose);
     const surface = {
         backgroundColor: colors.page,
         borderColor: colors.hairline,

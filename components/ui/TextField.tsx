@@ -7,6 +7,7 @@ import { useInputBox } from '@/components/ui/useInputBox';
 import { useTextStyle } from '@/components/ui/useTextStyle';
 import { useTheme } from '@/src/theme/context';
 import { space } from '@/src/theme/metrics';
+import { useLayout } from '@/src/theme/useLayout';
 
 type Props = Omit<TextInputProps, 'value' | 'onChangeText'> & {
     label: string;
@@ -23,14 +24,17 @@ export const InputContext = createContext<{ Input: ComponentType<TextInputProps>
 export default function TextField({ label, field, compact, leftToRight, style, ...rest }: Props): ReactElement {
     const { Input } = use(InputContext);
     const { colors, rightToLeft } = useTheme();
+    const { cramped } = useLayout();
     const textStyle = useTextStyle('body');
+    // With large text the box is too short to hold its label.
+    const labelInside = compact && (!cramped || rest.multiline);
     const box = useInputBox();
     return (
-        <Labelled label={compact ? undefined : label} problem={field.problem}>
+        <Labelled label={labelInside ? undefined : label} problem={field.problem}>
             <Input
                 aria-label={label}
                 aria-invalid={field.problem !== undefined}
-                placeholder={compact ? label : undefined}
+                placeholder={labelInside ? label : undefined}
                 placeholderTextColor={colors.body}
                 value={field.text}
                 onChangeText={field.setText}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
+import Bar from '@/components/ui/Bar';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import Inline from '@/components/ui/Inline';
@@ -46,7 +47,7 @@ export function useSheetParts({ title, eyebrow, onClose, dirty, pinned, footer }
                     </AppText>
                 </View>
             </View>
-            {pinned}
+            <Bar>{pinned}</Bar>
         </View>
     );
 
@@ -61,7 +62,15 @@ export function useSheetParts({ title, eyebrow, onClose, dirty, pinned, footer }
     );
     const footContent = asking ? question : footer;
 
-    return { head, foot: footContent ? <View style={styles.foot}>{footContent}</View> : null, requestClose };
+    return {
+        head,
+        foot: footContent ? (
+            <View style={styles.foot}>
+                <Bar>{footContent}</Bar>
+            </View>
+        ) : null,
+        requestClose,
+    };
 }
 
 export const sheetBody = { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg };

@@ -7,8 +7,8 @@ export async function fetchBuses(): Promise<BusSummary[]> {
     return (await client.get<{ buses: BusSummary[] }>('/buses')).data.buses;
 }
 
-export async function createBus(details: BusDetails): Promise<Bus> {
-    return (await client.post<Bus>('/buses', details)).data;
+export async function createBus(bus: Bus): Promise<Bus> {
+    return (await client.post<Bus>('/buses', bus)).data;
 }
 
 export async function patchBus(busId: string, details: BusDetails): Promise<void> {

@@ -1,7 +1,7 @@
 import { client } from '@/src/services/client';
 
-export async function addChild(busId: string, name: string): Promise<void> {
-    await client.post(`/buses/${busId}/children`, { name });
+export async function addChild(busId: string, child: { id: string; name: string }): Promise<void> {
+    await client.post(`/buses/${busId}/children`, child);
 }
 
 export async function renameChild(childId: string, name: string): Promise<void> {

@@ -7,7 +7,7 @@ export async function fetchContacts(): Promise<OwnContact[]> {
     return (await client.get<{ contacts: OwnContact[] }>('/contacts')).data.contacts;
 }
 
-export async function createContact(details: ContactDetails): Promise<OwnContact> {
+export async function createContact(details: ContactDetails & { id?: string }): Promise<OwnContact> {
     return (await client.post<OwnContact>('/contacts', details)).data;
 }
 

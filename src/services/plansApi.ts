@@ -22,7 +22,7 @@ export async function postEdit(busId: string, edit: Edit, ageMs: number): Promis
     return (await client.post<EditReply>(`/buses/${busId}/edits`, { ...edit, ageMs })).data;
 }
 
-export async function addHoliday(busId: string, holiday: Omit<Holiday, 'id'>): Promise<void> {
+export async function addHoliday(busId: string, holiday: Holiday): Promise<void> {
     await client.post(`/buses/${busId}/holidays`, holiday);
 }
 

@@ -13,6 +13,9 @@ export function useOffline(): boolean {
     return useConnection((connection) => connection.offline);
 }
 
+/** After this long without an answer, the user is told. */
+export const SLOW_AFTER_MS = 2500;
+
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 15_000;
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { clockIn } from '@/src/domain/dates';
 import { loneRider, plansFor } from '@/src/domain/effectiveStatus';
 import type { AppNotification, NotificationContent, NotificationPayloads } from '@/src/domain/push';
-import type { Snapshot } from '@/src/domain/types';
+import type { Bus, Child } from '@/src/domain/types';
 import { i18n } from '@/src/i18n';
 import { formatterFor } from '@/src/i18n/format';
 import { feelWarning } from '@/src/services/device/haptics';
@@ -12,6 +12,7 @@ import { newId } from '@/src/services/device/random';
 import { createLocalPushGateway } from '@/src/services/localPushGateway';
 import { fetchNotifications } from '@/src/services/notificationsApi';
 import { refreshBus, selectBus, useBuses } from '@/src/state/buses';
+import { useEditQueue, withQueuedEdits } from '@/src/state/editQueue';
 import { usePreferences } from '@/src/state/preferences';
 import { readSaved, save } from '@/src/state/savedCopy';
 import { currentUserId } from '@/src/state/session';
@@ -22,12 +23,18 @@ export function warningKey({ busId, date, leg }: Omit<NotificationPayloads['one_
     return `one_rider.${busId}.${date}.${leg}`;
 }
 
-async function showWarning(snapshot: Snapshot, payload: NotificationPayloads['one_rider']): Promise<void> {
-    const { bus, children } = snapshot;
-    const planOf = plansFor(snapshot, payload);
-    const rider = planOf && loneRider(children, planOf);
-    // A warning collected late may no longer be true.
-    if (rider?.id !== payload.childId || payload.date < clockIn(bus.timeZone, Date.now()).date) return;
+/** The child whom a warning is about, for as long as it is true. */
+function stillAlone(warning: NotificationPayloads['one_rider']): Child | undefined {
+    const snapshot = useBuses.getState().copies[warning.busId]?.snapshot;
+    if (!snapshot || warning.date < clockIn(snapshot.bus.timeZone, Date.now()).date) return undefined;
+    const planOf = plansFor(withQueuedEdits(snapshot, useEditQueue.getState().edits), warning);
+    const rider = planOf && loneRider(snapshot.children, planOf);
+    return rider?.id === warning.childId ? rider : undefined;
+}
+
+async function showWarning(bus: Bus, payload: NotificationPayloads['one_rider']): Promise<void> {
+    const rider = stillAlone(payload);
+    if (!rider) return;
 
     const date = formatterFor(usePreferences.getState().locale).date(payload.date);
     const text = i18n.t(`mail.oneRiderBody_${payload.leg}`, { child: rider.name, bus: bus.name, date });
@@ -42,6 +49,7 @@ async function showWarning(snapshot: Snapshot, payload: NotificationPayloads['on
         text,
         tone: 'warning',
         sticky: true,
+        stillTrue: () => stillAlone(payload) !== undefined,
         action: { label: i18n.t('common.show'), run },
     });
     await showAlert(i18n.t('alerts.oneRiderTitle'), text);
@@ -50,7 +58,7 @@ async function showWarning(snapshot: Snapshot, payload: NotificationPayloads['on
 async function show(notification: NotificationContent): Promise<void> {
     const snapshot = useBuses.getState().copies[notification.payload.busId]?.snapshot;
     if (!snapshot) return;
-    if (notification.kind === 'one_rider') return showWarning(snapshot, notification.payload);
+    if (notification.kind === 'one_rider') return showWarning(snapshot.bus, notification.payload);
     const text = i18n.t(`alerts.${notification.kind}`, { bus: snapshot.bus.name });
     if (!(await showAlert(snapshot.bus.name, text))) showToast({ key: 'news', text });
 }

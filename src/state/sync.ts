@@ -3,14 +3,14 @@ import { isInForeground, onCircumstanceChange } from '@/src/services/device/life
 import { failureOf } from '@/src/services/failure';
 import { refreshAccount } from '@/src/state/account';
 import { refreshBus, refreshList, useBuses } from '@/src/state/buses';
-import { retryDelay, useConnection } from '@/src/state/connection';
+import { retryDelay, SLOW_AFTER_MS, useConnection } from '@/src/state/connection';
 import { refreshContacts } from '@/src/state/contacts';
-import { sendQueue } from '@/src/state/editQueue';
+import { sendQueue, useEditQueue } from '@/src/state/editQueue';
 import { collectNotifications, registerDevice } from '@/src/state/notifications';
 import { useSession } from '@/src/state/session';
+import { dismissUntrueToasts } from '@/src/state/toasts';
 import { tickClock } from '@/src/state/walk';
 
-const SLOW_AFTER_MS = 2500;
 const CLOCK_TICK_MS = 10_000;
 const COLLECT_EVERY_MS = 30_000;
 
@@ -104,6 +104,7 @@ export function startSync(): () => void {
     const timers = [setInterval(tickClock, CLOCK_TICK_MS), setInterval(collectNotifications, COLLECT_EVERY_MS)];
     const subscriptions = [
         onCircumstanceChange(syncNow),
+        ...[useBuses, useEditQueue].map((store) => store.subscribe(dismissUntrueToasts)),
         useSession.subscribe((now, before) => now.token !== before.token && syncNow()),
         useBuses.subscribe(
             (now, before) => (now.currentId !== before.currentId || now.reachBack !== before.reachBack) && syncNow(),

@@ -8,6 +8,8 @@ export type Toast = {
     action?: { label: string; run: () => void };
     /** Stays until it is dismissed. */
     sticky?: boolean;
+    /** It goes as soon as this is false. */
+    stillTrue?: () => boolean;
 };
 
 const SHOWN_MS = 5000;
@@ -18,9 +20,22 @@ export function dismissToast(toast: Toast): void {
     useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== toast) }));
 }
 
+export function dismissUntrueToasts(): void {
+    useToasts
+        .getState()
+        .toasts.filter(({ stillTrue }) => stillTrue?.() === false)
+        .forEach(dismissToast);
+}
+
+/** Returns the function that calls it off. */
+export function dismissSoon(toast: Toast): () => void {
+    const timer = setTimeout(() => dismissToast(toast), SHOWN_MS);
+    return () => clearTimeout(timer);
+}
+
 export function showToast(toast: Toast): void {
     useToasts.setState(({ toasts }) => ({
         toasts: [...toasts.filter((other) => other.sticky && other.key !== toast.key), toast],
     }));
-    if (!toast.sticky) setTimeout(() => dismissToast(toast), SHOWN_MS);
+    if (!toast.sticky) dismissSoon(toast);
 }

@@ -10,6 +10,8 @@ export type Theme = {
     line: number;
     /** The user's text size, where 2 is 200%. */
     textScale: number;
+    /** The most that text may grow here. */
+    maxTextScale: number | undefined;
     rightToLeft: boolean;
     /** Spaced capitals break joined scripts such as Arabic and Devanagari. */
     spacedCapitals: boolean;
@@ -21,6 +23,7 @@ export const ThemeContext = createContext<Theme>({
     highContrast: false,
     line: 1,
     textScale: 1,
+    maxTextScale: undefined,
     rightToLeft: false,
     spacedCapitals: true,
 });

@@ -7,15 +7,23 @@ async function keysUnder(group: string): Promise<string[]> {
     return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX + group));
 }
 
+/** One damaged value must not hide the others, or keep its owner from signing in. */
+function parse<Value>(json: string | null): Value | null {
+    try {
+        return JSON.parse(json ?? 'null');
+    } catch {
+        return null;
+    }
+}
+
 export async function readStored<Value>(key: string): Promise<Value | null> {
-    const json = await AsyncStorage.getItem(KEY_PREFIX + key);
-    return json === null ? null : JSON.parse(json);
+    return parse(await AsyncStorage.getItem(KEY_PREFIX + key));
 }
 
 export async function readAllStored<Value>(group: string): Promise<Value[]> {
     const keys = await keysUnder(group);
     const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-    return entries.flatMap(([, json]) => (json === null ? [] : [JSON.parse(json)]));
+    return entries.map(([, json]) => parse<Value>(json)).filter((value) => value !== null);
 }
 
 export function writeStored(key: string, value: unknown): Promise<void> {

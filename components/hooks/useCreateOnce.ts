@@ -1,0 +1,21 @@
+import { useRef } from 'react';
+
+import { newId } from '@/src/services/device/random';
+
+type CreateOnce = <Details, Made>(
+    details: Details,
+    create: (withId: Details & { id: string }) => Promise<Made>,
+) => Promise<Made>;
+
+/** Gives a new thing an id that stays the same on Retry, so that a lost reply does not make two of it. */
+export function useCreateOnce(): CreateOnce {
+    const unconfirmed = useRef<{ content: string; id: string } | null>(null);
+    return async (details, create) => {
+        const content = JSON.stringify(details);
+        const id = unconfirmed.current?.content === content ? unconfirmed.current.id : newId();
+        unconfirmed.current = { content, id };
+        const made = await create({ ...details, id });
+        unconfirmed.current = null;
+        return made;
+    };
+}
