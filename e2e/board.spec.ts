@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { goOffline, goOnline } from './support/browser';
+import { goOffline, goOnline, setVisibility } from './support/browser';
 import { at, TOMORROW } from './support/dates';
 import { expect, test } from './support/fixtures';
 import { every, onDay } from './support/person';
@@ -120,6 +120,17 @@ test('an open Board moves on at noon and at 18:00, unless a date was picked', as
     await expect(words(following, 'Thu 14 Jan')).toBeVisible();
     await expect(radio(following, 'To school')).toBeChecked();
     await expect(words(picked, 'Wed 20 Jan')).toBeVisible();
+});
+
+test('a date picked on an earlier day is forgotten when the app comes back', async ({ elm: { pat }, travelTo }) => {
+    const page = await pat.open();
+    await button(page, 'Next day').click();
+    await expect(words(page, 'Tomorrow · Wed 13 Jan')).toBeVisible();
+
+    await setVisibility(page, 'hidden');
+    await travelTo(at('07:20', '2027-01-15'));
+    await setVisibility(page, 'visible');
+    await expect(words(page, 'Today · Fri 15 Jan')).toBeVisible();
 });
 
 test('a device in another zone shows the bus’s day, and says so', async ({ elm: { pat } }) => {
