@@ -87,6 +87,7 @@ export default function Board({ bus }: Props): ReactElement {
         <>
             <List
                 items={rows}
+                itemHeight={120}
                 columns={columns}
                 keyOf={(row) => (typeof row === 'string' ? row : row.id)}
                 spansRow={(row) => typeof row === 'string'}

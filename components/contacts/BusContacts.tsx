@@ -51,6 +51,7 @@ export default function BusContacts({ bus: { snapshot }, switcher }: Props): Rea
     return (
         <List
             items={families}
+            itemHeight={280}
             columns={Math.min(columns, 2)}
             keyOf={({ family }) => family.key}
             header={

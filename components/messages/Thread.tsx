@@ -49,6 +49,7 @@ export default function Thread({ bus: { id: busId, snapshot, userId } }: Props):
             <List
                 key={String(thread !== undefined)}
                 fromEnd
+                itemHeight={70}
                 items={thread?.messages ?? []}
                 keyOf={({ id }) => id}
                 header={

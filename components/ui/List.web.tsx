@@ -1,30 +1,58 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listStyles, type ListProps } from '@/components/ui/listParts';
 import Scroller from '@/components/ui/Scroller';
 import { space } from '@/src/theme/metrics';
 
-/** A plain list, because FlashList's recycling scrambles the reading order on the web. */
+type CellProps<Item> = { item: Item; render: (item: Item) => ReactElement; wholeRow?: boolean; far: boolean };
+
+function PlainCell<Item>({ item, render, wholeRow, far }: CellProps<Item>): ReactElement {
+    return <div style={wholeRow ? rowCell : far ? farCell : cell}>{render(item)}</div>;
+}
+
+const Cell = memo(PlainCell) as typeof PlainCell;
+
+/** From here on the browser lays an item out only as it nears the window. */
+const FAR = 40;
+
+/**
+ * A plain list, because FlashList's recycling scrambles the reading order on the web.
+ * The first windowful is drawn at once and the rest straight after, so a tap costs the same however long the list is.
+ */
 export default function List<Item>({
     items,
     keyOf,
     renderItem,
+    itemHeight = 100,
     columns = 1,
     spansRow,
     header,
     footer,
     fromEnd,
 }: ListProps<Item>): ReactElement {
+    const windowful = Math.ceil(useWindowDimensions().height / itemHeight) * columns;
+    const renderLater = useDeferredValue<typeof renderItem | null>(renderItem, null);
+
     return (
         <Scroller style={fromEnd && styles.fromEnd} contentContainerStyle={listStyles.content}>
             {header && <View style={listStyles.edge}>{header}</View>}
             <div style={{ display: 'grid', gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` }}>
-                {items.map((item) => (
-                    <div key={keyOf(item)} style={spansRow?.(item) ? wholeRow : cell}>
-                        {renderItem(item)}
-                    </div>
-                ))}
+                {items.map((item, index) => {
+                    const distance = fromEnd ? items.length - 1 - index : index;
+                    const render = distance < windowful ? renderItem : renderLater;
+                    return (
+                        render && (
+                            <Cell
+                                key={keyOf(item)}
+                                item={item}
+                                render={render}
+                                wholeRow={spansRow?.(item)}
+                                far={!fromEnd && distance >= FAR}
+                            />
+                        )
+                    );
+                })}
             </div>
             {footer && <View style={listStyles.edge}>{footer}</View>}
         </Scroller>
@@ -32,7 +60,8 @@ export default function List<Item>({
 }
 
 const cell = { display: 'flex', flexDirection: 'column', padding: space.xs } as const;
-const wholeRow = { ...cell, gridColumn: '1 / -1' } as const;
+const rowCell = { ...cell, gridColumn: '1 / -1' } as const;
+const farCell = { ...cell, contentVisibility: 'auto', containIntrinsicHeight: 'auto 80px' } as const;
 
 const styles = StyleSheet.create({
     // A reversed scroller rests at its end, and keeps its place when earlier items load.

@@ -7,6 +7,8 @@ export type ListProps<Item> = {
     items: Item[];
     keyOf: (item: Item) => string;
     renderItem: (item: Item) => ReactElement;
+    /** Roughly, to tell how many items fill the window. */
+    itemHeight?: number;
     columns?: number;
     /** For headings among the cells. */
     spansRow?: (item: Item) => boolean;

@@ -32,5 +32,6 @@ export function namesIn(members: Snapshot['members'], children: Snapshot['childr
 }
 
 export function useNames({ members, children }: Snapshot): Names {
-    return namesIn(members, children, useTranslation().t);
+    const { t } = useTranslation();
+    return namesIn(members, children, t);
 }
