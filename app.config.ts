@@ -48,6 +48,7 @@ const config: ExpoConfig = {
         ['expo-router', { sitemap: false }],
         ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],
         ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-notifications', { icon: './assets/mark.png', color: NAVY }],
         ['expo-localization', { supportsRTL: true }],
         '@react-native-community/datetimepicker',
     ],

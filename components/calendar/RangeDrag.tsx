@@ -54,7 +54,7 @@ export default function RangeDrag({ onDrag, onDrop, children }: RangeDragProps):
 
     // Up and down belongs to the page's scrolling, unless the finger rested first.
     const held = pan().activateAfterLongPress(LONG_PRESS_MS).withTestId('held-drag');
-    const sideways = pan().activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]);
+    const sideways = pan().activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]).withTestId('sideways-drag');
 
     return (
         <DayRefContext value={tracker.refFor}>

@@ -1,8 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { listStyles, type ListProps } from '@/components/ui/listParts';
+
+type CellProps = Pick<ViewProps, 'onLayout' | 'children'> & { style: ViewStyle; ref: Ref<View> };
+
+/** FlashList counts its columns from the left, whichever way the app's language runs. */
+function Cell({ style: { left, ...style }, ref, onLayout, children }: CellProps): ReactElement {
+    return (
+        <View ref={ref} onLayout={onLayout} style={[style, { start: left }]}>
+            {children}
+        </View>
+    );
+}
 
 export default function List<Item>({
     items,
@@ -24,7 +35,13 @@ export default function List<Item>({
             overrideItemLayout={(layout, item) => {
                 layout.span = spansRow?.(item) ? columns : 1;
             }}
-            renderItem={({ item }) => <View style={[listStyles.cell, styles.fill]}>{renderItem(item)}</View>}
+            CellRendererComponent={Cell}
+            // Keyed, or a recycled cell would hand one contact's open question or failure to another.
+            renderItem={({ item }) => (
+                <View key={keyOf(item)} style={[listStyles.cell, styles.fill]}>
+                    {renderItem(item)}
+                </View>
+            )}
             ListHeaderComponent={header && <View style={listStyles.edge}>{header}</View>}
             ListFooterComponent={footer && <View style={listStyles.edge}>{footer}</View>}
             contentContainerStyle={listStyles.content}

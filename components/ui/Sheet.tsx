@@ -1,7 +1,21 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+    BottomSheetScrollView,
+    BottomSheetTextInput,
+    type BottomSheetBackgroundProps,
+    type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+    Keyboard,
+    Modal,
+    Pressable,
+    StyleSheet,
+    TextInput,
+    useWindowDimensions,
+    View,
+    type LayoutChangeEvent,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +26,21 @@ import { radius, space } from '@/src/theme/metrics';
 
 const HANDLE_HEIGHT = 24;
 const sheetInput = { Input: BottomSheetTextInput };
+
+// The library's own handle and background introduce themselves to screen readers in English.
+function Handle(): ReactElement {
+    const { colors } = useTheme();
+    return (
+        <View style={styles.handle}>
+            <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+        </View>
+    );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+    const { colors } = useTheme();
+    return <View pointerEvents="none" style={[style, styles.background, { backgroundColor: colors.page }]} />;
+}
 
 /** It stands in a Modal, which gives it Android's back button and hides the screen behind it from screen readers. */
 export default function Sheet(props: SheetProps): ReactElement {
@@ -30,6 +59,29 @@ export default function Sheet(props: SheetProps): ReactElement {
         window.height - insets.top - space.sm,
     );
 
+    // The library makes room only for a keyboard that one of its own inputs raised.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
+
+    // The keyboard shrinks the scrolling part after a field has the focus, and iOS leaves the field out of view.
+    const scroller = useRef<BottomSheetScrollViewMethods>(null);
+    const body = useRef<View>(null);
+    const revealField = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+        if (!body.current) return;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(body.current, (_x, top, _width, fieldHeight) =>
+            scroller.current?.scrollTo({
+                y: Math.max(0, top + fieldHeight + space.sm - layout.height),
+                animated: false,
+            }),
+        );
+    };
+
+    // Swiping a picker away leaves its form in the same sheet, which then has to rise again.
+    const [swipes, setSwipes] = useState(0);
+    const swipedAway = (): void => {
+        setSwipes(swipes + 1);
+        props.onClose();
+    };
+
     return (
         <Modal
             transparent
@@ -39,18 +91,22 @@ export default function Sheet(props: SheetProps): ReactElement {
             supportedOrientations={['portrait', 'landscape']}
             onRequestClose={requestClose}
         >
-            <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+            <GestureHandlerRootView
+                onAccessibilityEscape={requestClose}
+                style={[styles.fill, { backgroundColor: colors.scrim }]}
+            >
                 <Pressable aria-hidden style={styles.fill} onPress={requestClose} />
                 <BottomSheet
+                    key={swipes}
                     accessible={false}
                     snapPoints={[height]}
                     topInset={insets.top}
                     enableDynamicSizing={false}
                     enablePanDownToClose={!props.dirty}
                     keyboardBlurBehavior="restore"
-                    onClose={props.onClose}
-                    backgroundStyle={[styles.background, { backgroundColor: colors.page }]}
-                    handleIndicatorStyle={{ backgroundColor: colors.outline }}
+                    onClose={swipedAway}
+                    backgroundComponent={Background}
+                    handleComponent={Handle}
                 >
                     <InputContext value={sheetInput}>
                         <View
@@ -66,8 +122,13 @@ export default function Sheet(props: SheetProps): ReactElement {
                             <View onLayout={({ nativeEvent }) => measured('head', nativeEvent.layout.height)}>
                                 {head}
                             </View>
-                            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                            <BottomSheetScrollView
+                                ref={scroller}
+                                keyboardShouldPersistTaps="handled"
+                                onLayout={revealField}
+                            >
                                 <View
+                                    ref={body}
                                     style={sheetBody}
                                     onLayout={({ nativeEvent }) => measured('body', nativeEvent.layout.height)}
                                 >
@@ -90,5 +151,7 @@ export default function Sheet(props: SheetProps): ReactElement {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    background: { borderRadius: radius.panel },
+    background: { borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
+    handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+    grip: { width: space.xxxl, height: space.xs, borderRadius: radius.round },
 });

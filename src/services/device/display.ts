@@ -40,5 +40,6 @@ export function useSystemHighContrast(): boolean {
 export function setWindowTitle(_title: string): void {}
 
 export function announce(text: string): void {
-    AccessibilityInfo.announceForAccessibility(text);
+    // Queued, or on iOS "Saved" would cut off the one-rider warning that comes with it.
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }
