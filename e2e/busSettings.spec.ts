@@ -57,7 +57,7 @@ test('the last organizer promotes someone before leaving, and the last member de
     await expect(button(first, 'Leave bus')).toBeDisabled();
     await expect(words(first, 'Make someone else an organizer first.')).toBeVisible();
 
-    await button(first, 'Make Sam an organizer').click();
+    await button(first, 'Make organizer: Sam').click();
     await finish(first, 'Make organizer');
     await button(first, 'Leave bus').click();
     await finish(first, 'Leave bus');

@@ -28,7 +28,7 @@ async function dropWeekdays(page, ...weekdays: string[]) {
     for (const weekday of weekdays) await checkbox(page, weekday).click();
 }
 
-test('Sick today is three taps, and covers both walks visibly', async ({ elm: { pat } }) => {
+test('Sick today is three taps, covers both walks visibly, and is undone for both', async ({ elm: { pat } }) => {
     const page = await pat.open('/', { hasTouch: true });
     await ownCard(page, 'Mo').tap();
     await radio(sheet(page), 'Sick').tap();
@@ -41,6 +41,9 @@ test('Sick today is three taps, and covers both walks visibly', async ({ elm: { 
     await expect(banner(page, 'Saved.')).toBeVisible();
     await expectPlan(page, 'Mo', 'Sick', 'Sick');
     await expect.poll(async () => (await pat.snapshot()).dayStatuses).toHaveLength(2);
+
+    await setStatus(page, 'Mo', 'Back to routine');
+    await expectPlan(page, 'Mo', 'Unsure', 'Unsure');
 });
 
 test('check 5: a single day overrides a routine, until Back to routine', async ({ elm: { pat } }) => {
