@@ -27,6 +27,8 @@ export default function BusSettingsScreen(): ReactElement {
                     {bus.isOrganizer && (
                         <Section title={t('busSettings.details')}>
                             <BusForm
+                                // Starts afresh when another organizer changes the bus, or saving would undo that.
+                                key={JSON.stringify(bus.snapshot.bus)}
                                 initial={bus.snapshot.bus}
                                 submitLabel={t('common.save')}
                                 onSubmit={(details) => save(bus.id, details)}

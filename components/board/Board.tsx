@@ -57,7 +57,7 @@ export default function Board({ bus }: Props): ReactElement {
         // Sick is set for both walks in one go, so it is undone in one go too.
         const sickAllDay = [facesAM, facesPM].every((faces) => faces?.(childId).status === 'sick');
         const legs = sickAllDay ? [...LEGS] : [walk.leg];
-        openEditor({ busId: bus.id, childIds: [childId], legs, scope: { type: 'date', date: walk.date } });
+        openEditor({ childIds: [childId], legs, scope: { type: 'date', date: walk.date } });
     };
 
     const renderRow = (row: Row): ReactElement => {

@@ -64,7 +64,7 @@ export default function MonthView({ bus }: Props): ReactElement {
             range.startDate === range.endDate
                 ? ({ type: 'date', date: range.startDate } as const)
                 : ({ type: 'range', ...range } as const);
-        openEditor({ busId: bus.id, childIds: [child.id], legs: [...LEGS], scope });
+        openEditor({ childIds: [child.id], legs: [...LEGS], scope });
     };
 
     const onPress = (date: IsoDate): void => (firstTap ? select(rangeBetween(firstTap, date)) : setFirstTap(date));

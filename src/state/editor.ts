@@ -13,7 +13,7 @@ import type { OpenBus } from '@/src/state/useBus';
 import { pickWalk } from '@/src/state/walk';
 
 /** What the Status editor opens with. */
-export type EditorRequest = { busId: string; childIds: string[]; legs: Leg[]; scope: Scope; status?: Status };
+export type EditorRequest = { childIds: string[]; legs: Leg[]; scope: Scope; status?: Status };
 
 export const useEditorRequest = create<{ request: EditorRequest | null }>(() => ({ request: null }));
 
@@ -39,7 +39,6 @@ function offerOtherBuses({ id, userId }: OpenBus, edit: Edit, childNames: string
             pickWalk(bus.id, { date: firstDateOf(scope), leg: legs[0] ?? 'AM' });
             router.navigate('/board');
             openEditor({
-                busId: bus.id,
                 childIds: [...new Set(same.map((child) => child.id))],
                 legs,
                 scope,

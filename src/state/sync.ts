@@ -9,7 +9,7 @@ import { sendQueue, useEditQueue } from '@/src/state/editQueue';
 import { collectNotifications, registerDevice } from '@/src/state/notifications';
 import { useSession } from '@/src/state/session';
 import { dismissUntrueToasts } from '@/src/state/toasts';
-import { tickClock } from '@/src/state/walk';
+import { forgetEarlierDaysPick, tickClock } from '@/src/state/walk';
 
 const CLOCK_TICK_MS = 10_000;
 const COLLECT_EVERY_MS = 30_000;
@@ -103,6 +103,7 @@ function onReachChange(offline: boolean): void {
 export function startSync(): () => void {
     const timers = [setInterval(tickClock, CLOCK_TICK_MS), setInterval(collectNotifications, COLLECT_EVERY_MS)];
     const subscriptions = [
+        onCircumstanceChange(forgetEarlierDaysPick),
         onCircumstanceChange(syncNow),
         ...[useBuses, useEditQueue].map((store) => store.subscribe(dismissUntrueToasts)),
         useSession.subscribe((now, before) => now.token !== before.token && syncNow()),

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { clockIn } from '@/src/domain/dates';
 import { openingWalk, type Walk } from '@/src/domain/schoolDays';
 import type { IsoDate, Leg, Snapshot } from '@/src/domain/types';
+import { useBuses } from '@/src/state/buses';
 
 // Every zone's hours begin on a quarter of an hour, so nothing on screen needs a finer clock.
 const CLOCK_STEP_MS = 15 * 60_000;
@@ -29,12 +30,28 @@ type Picked = {
     date: IsoDate | null;
     /** A leg picked for one day is forgotten when the Board moves on by itself. */
     leg: Walk | null;
+    pickedAt: number;
 };
 
-export const usePickedWalk = create<Picked>(() => ({ busId: null, date: null, leg: null }));
+export const usePickedWalk = create<Picked>(() => ({ busId: null, date: null, leg: null, pickedAt: 0 }));
+
+function pick(picked: Omit<Picked, 'pickedAt'>): void {
+    usePickedWalk.setState({ ...picked, pickedAt: Date.now() });
+}
 
 export function pickWalk(busId: string, walk: Walk): void {
-    usePickedWalk.setState({ busId, date: walk.date, leg: walk });
+    pick({ busId, date: walk.date, leg: walk });
+}
+
+function followClock(): void {
+    usePickedWalk.setState(usePickedWalk.getInitialState());
+}
+
+/** For when the app comes back. It stays in memory for days, and whoever reports illness must land on today. */
+export function forgetEarlierDaysPick(): void {
+    const { busId, pickedAt } = usePickedWalk.getState();
+    const zone = busId && useBuses.getState().copies[busId]?.snapshot.bus.timeZone;
+    if (zone && clockIn(zone, pickedAt).date !== clockIn(zone, Date.now()).date) followClock();
 }
 
 export type ChosenWalk = {
@@ -61,12 +78,8 @@ export function useWalk({ bus, holidays }: Snapshot): ChosenWalk {
         today,
         opening,
         pickDate: (next) =>
-            usePickedWalk.setState({
-                busId: bus.id,
-                date: next === opening.date ? null : next,
-                leg: { date: next, leg },
-            }),
-        pickLeg: (next) => usePickedWalk.setState({ busId: bus.id, date: pickedDate, leg: { date, leg: next } }),
-        followClock: () => usePickedWalk.setState(usePickedWalk.getInitialState()),
+            pick({ busId: bus.id, date: next === opening.date ? null : next, leg: { date: next, leg } }),
+        pickLeg: (next) => pick({ busId: bus.id, date: pickedDate, leg: { date, leg: next } }),
+        followClock,
     };
 }
