@@ -4,13 +4,13 @@ import type { Context } from '@/server/context';
 import { countRows } from '@/server/db/queries';
 import type { Write } from '@/server/db/store';
 import { found, Refusal } from '@/server/refusal';
-import type { Child, Role, Timestamp } from '@/src/domain/types';
+import type { Child, Role } from '@/src/domain/types';
 
 /** Who may do what. Every 401 and 403 comes from this file. */
 
 export type Access = 'anyone' | 'signedIn' | Role;
 
-export type Caller = { tokenHash: string; userId: string; sessionId: string; lastUsedAt: Timestamp };
+export type Caller = { tokenHash: string; userId: string; sessionId: string; lastUsedAt: number };
 export type BusCaller = Caller & { busId: string; role: Role; timeZone: string; revisionTag: string };
 
 /** A write by a signed-in user. */

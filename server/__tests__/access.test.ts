@@ -71,6 +71,9 @@ test('every route has a row, and is in the OpenAPI document', async () => {
         Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`),
     );
     expect(Object.keys(TABLE).sort()).toEqual(documented.sort());
+    expect(paths['/buses/{busId}/snapshot'].get.responses[200].content['application/json'].schema.required).toContain(
+        'routines',
+    );
     expect(Object.keys(TABLE).sort()).toEqual(ROUTES.map(({ method, url }) => `${method} ${url}`).sort());
 });
 

@@ -5,7 +5,6 @@ import type { Write } from '@/server/db/store';
 import { logFailure } from '@/server/log';
 import { randomToken } from '@/server/secret';
 import { DAY, HOUR, timestamp } from '@/server/time';
-import type { Timestamp } from '@/src/domain/types';
 
 export const SESSION_IDLE_MS = 30 * DAY;
 // Recording every use would turn each read into a write to disk.
@@ -30,12 +29,12 @@ export async function endSession({ store, standings }: Context, tokenHash: strin
     standings.forgetAll();
 }
 
-export function isIdle(lastUsedAt: Timestamp, now: number): boolean {
-    return now - Date.parse(lastUsedAt) >= SESSION_IDLE_MS;
+export function isIdle(lastUsedAt: number, now: number): boolean {
+    return now - lastUsedAt >= SESSION_IDLE_MS;
 }
 
-export function isUseDue(lastUsedAt: Timestamp, now: number): boolean {
-    return now - Date.parse(lastUsedAt) >= USE_RECORDED_EVERY_MS;
+export function isUseDue(lastUsedAt: number, now: number): boolean {
+    return now - lastUsedAt >= USE_RECORDED_EVERY_MS;
 }
 
 /** Never fails: on a full disk, people must still be able to read the Board and its contacts. */

@@ -22,15 +22,17 @@ function compileLookup(db: Db) {
         .compile();
 }
 
+type Row = InferResult<ReturnType<typeof compileLookup>>[number];
+
 /** A sign-in, and its standing in the claimed bus. No `timeZone` means no such bus; no `role`, not a member. */
-export type Standing = InferResult<ReturnType<typeof compileLookup>>[number];
+export type Standing = Omit<Row, 'lastUsedAt'> & { lastUsedAt: number };
 
 /**
  * Finds who is asking. A member's standing is remembered until the bus changes, but only where this process makes
  * every write: with PostgreSQL, word of a removal could arrive after the removed member's next request.
  */
 export class Standings {
-    readonly #lookup: CompiledQuery<Standing>;
+    readonly #lookup: CompiledQuery<Row>;
     readonly #byBus = new LRUCache<string, Map<string, Standing>>({ max: REMEMBERED_BUSES });
 
     constructor(private readonly store: Store) {
@@ -39,7 +41,8 @@ export class Standings {
     }
 
     async lookUp(db: Db, { tokenHash, busId }: Claim): Promise<Standing | undefined> {
-        return (await db.executeQuery<Standing>({ ...this.#lookup, parameters: [busId, tokenHash] })).rows[0];
+        const [row] = (await db.executeQuery<Row>({ ...this.#lookup, parameters: [busId, tokenHash] })).rows;
+        return row && { ...row, lastUsedAt: Date.parse(row.lastUsedAt) };
     }
 
     recall(claim: Claim, now: number): Standing | Promise<Standing | undefined> {

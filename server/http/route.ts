@@ -33,7 +33,7 @@ type Definition<Path, Who extends Access, Body, Query, Reply> = {
     query?: z.ZodType<Query>;
     /** Fields that it does not name are left out of the reply. Without it, the reply is 204. */
     reply?: z.ZodType<Reply>;
-    handle(call: Call<Path, Who, Body, Query>): Promise<NoInfer<Reply> | Buffer | FastifyReply>;
+    handle(call: Call<Path, Who, Body, Query>): Promise<NoInfer<Reply> | Buffer>;
 };
 
 export type Route = Definition<string, Access, unknown, unknown, unknown> & { method: Method; url: string };

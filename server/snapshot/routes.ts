@@ -17,7 +17,7 @@ export const snapshotRoutes: Route[] = [
         summary: 'All that the Board, Calendar and Emergency contacts show; 304 when If-None-Match is current',
         access: 'member',
         query: snapshotQuerySchema,
-        reply: snapshotReply,
+        reply: snapshotReply.optional(),
         async handle({ context, caller, query, request, response }) {
             const { 'if-none-match': held = '', 'accept-encoding': encodings = '' } = request.headers;
             const startFor = ({ timeZone }: BusCaller) => windowStart(timeZone, context.clock(), query.from);
@@ -31,7 +31,10 @@ export const snapshotRoutes: Route[] = [
             const { busId, revisionTag } = reader;
             const from = startFor(reader);
             const etag = etagOf(revisionTag, from);
-            if (held.includes(etag)) return response.code(304).header('etag', etag).send();
+            if (held.includes(etag)) {
+                response.code(304).header('etag', etag);
+                return undefined;
+            }
 
             const encoding = ACCEPTS_GZIP.test(encodings) ? 'gzip' : 'identity';
             const snapshot = await context.snapshots.get({ busId, revisionTag, from, encoding });
