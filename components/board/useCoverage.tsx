@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
 import Loading from '@/components/ui/Loading';
-import { startOfMonth } from '@/src/domain/dates';
 import type { IsoDate, Snapshot } from '@/src/domain/types';
 import { reachBackTo, useBuses } from '@/src/state/buses';
 import { syncNow } from '@/src/state/sync';
@@ -14,7 +13,7 @@ export function useCoverage(snapshot: Snapshot, date: IsoDate): ReactElement | n
     const failure = useBuses((buses) => buses.copyFailure);
     const missing = date < snapshot.from;
     useEffect(() => {
-        if (missing) reachBackTo(startOfMonth(date));
+        if (missing) reachBackTo(date);
     }, [missing, date]);
     return missing ? <Loading failure={failure} onRetry={syncNow} /> : null;
 }

@@ -19,6 +19,18 @@ async function setUp() {
     return { world, pat, sam, kim, bus, mo, changes };
 }
 
+test('a late stop does not let the next late routine beat a newer stop', async () => {
+    const { pat, sam, bus, mo } = await setUp();
+    await bus.set(sam, mo, null, weekly([], TUESDAY));
+    await bus.set(pat, mo, null, weekly([], TUESDAY), { ageMs: 20 * MINUTE });
+    await expectRefusal(
+        bus.trySet(pat, mo, 'riding', weekly([2], TUESDAY), { ageMs: 19 * MINUTE }),
+        409,
+        'newer_write',
+    );
+    expect(await bus.statusOf(mo, TUESDAY)).toBe('unsure');
+});
+
 describe('an edit', () => {
     test('for a week and both legs makes ten day statuses and one change entry', async () => {
         const { pat, bus, mo, changes } = await setUp();

@@ -32,7 +32,8 @@ async function setUp(env = {}) {
         writeFileSync(`${file}.gz`, gzipSync(text));
     }
     const { anyone } = await startWorld({ env: { WEB_DIR: root, ...env } });
-    return (path: string, encoding = 'br') => anyone.send('GET', path, undefined, { 'accept-encoding': encoding });
+    return (path: string, encoding = 'br', accept = '*/*') =>
+        anyone.send('GET', path, undefined, { 'accept-encoding': encoding, accept });
 }
 
 test('pages and files are served compressed, and only hashed files are kept for good', async () => {
@@ -73,4 +74,10 @@ test('behind HTTPS, browsers are told to stay on it', async () => {
     const { headers } = await (await setUp({ PUBLIC_URL: 'https://walk.example.org' }))('/');
     expect(headers.get('strict-transport-security')).toMatch(/^max-age=\d+$/);
     expect(headers.get('content-security-policy')).toContain('upgrade-insecure-requests');
+});
+
+test('a mistyped address leads a browser into the app', async () => {
+    const get = await setUp();
+    expect((await get('/bord', 'br', 'text/html,*/*')).text).toBe(FILES['index.html']);
+    await expectRefusal(get('/bord'), 404, 'not_found');
 });

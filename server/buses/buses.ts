@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Act, BusAct } from '@/server/access';
 import { newRevisionTag, raiseRevision, recheckRiders } from '@/server/buses/revisions';
+import { claimId, type Repeatable } from '@/server/db/creation';
 import type { Write } from '@/server/db/store';
 import type { Db, Tables } from '@/server/db/tables';
-import { addMember } from '@/server/members/memberships';
+import { addMember, findMember } from '@/server/members/memberships';
 import { found } from '@/server/refusal';
 import type { Bus } from '@/src/domain/types';
 
@@ -15,10 +14,16 @@ export async function getBus(db: Db, busId: string): Promise<BusRow> {
     return found(await db.selectFrom('buses').selectAll().where('id', '=', busId).executeTakeFirst());
 }
 
-export async function createBus(act: Act, details: BusDetails): Promise<BusRow> {
+export async function createBus(act: Act, { requestId, ...details }: BusDetails & Repeatable): Promise<BusRow> {
+    const { id, isRepeat } = await claimId(act, 'buses', requestId);
+    if (isRepeat) {
+        // Its maker may have left since.
+        found(await findMember(act.db, id, act.userId));
+        return getBus(act.db, id);
+    }
     const bus: BusRow = {
         ...details,
-        id: randomUUID(),
+        id,
         createdBy: act.userId,
         createdAt: act.at,
         revision: 1,

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { requireRightToUnlink, type BusAct } from '@/server/access';
 import { raiseRevision, recheckRiders } from '@/server/buses/revisions';
+import { claimId, type Repeatable } from '@/server/db/creation';
 import { countRows, groupBy } from '@/server/db/queries';
 import type { Write } from '@/server/db/store';
 import type { Db, Tables } from '@/server/db/tables';
@@ -38,12 +37,14 @@ export async function getChild(db: Db, childId: string): Promise<ChildRecord> {
     return found((await loadChildren(db, 'id', childId))[0]);
 }
 
-export async function addChild(act: BusAct, name: string): Promise<ChildRecord> {
+export async function addChild(act: BusAct, { requestId, name }: { name: string } & Repeatable): Promise<ChildRecord> {
     const { db, busId, userId, at } = act;
+    const { id, isRepeat } = await claimId(act, 'children', requestId);
+    if (isRepeat) return getChild(db, id);
     if ((await countRows(db.selectFrom('children').where('busId', '=', busId))) >= MAX_CHILDREN) {
         throw new Refusal('too_many_children', { max: MAX_CHILDREN });
     }
-    const child = { id: randomUUID(), busId, name, createdAt: at };
+    const child = { id, busId, name, createdAt: at };
     await db.insertInto('children').values(child).execute();
     await db.insertInto('guardians').values({ childId: child.id, busId, userId, linkedAt: at }).execute();
     await raiseRevision(act, busId);

@@ -10,7 +10,7 @@ export const childRoutes: Route[] = [
         access: 'member',
         body: childSchema,
         reply: childReply,
-        handle: ({ body, write }) => write((act) => addChild(act, body.name)),
+        handle: ({ body, write }) => write((act) => addChild(act, body)),
     }),
     route('PATCH /children/:childId', {
         summary: 'Rename a child of yours',

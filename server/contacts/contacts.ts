@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { requireOwner, type Act, type BusAct } from '@/server/access';
 import { raiseRevision } from '@/server/buses/revisions';
+import { claimId } from '@/server/db/creation';
 import { groupBy } from '@/server/db/queries';
 import type { Db } from '@/server/db/tables';
 import { found, Refusal } from '@/server/refusal';
@@ -65,10 +64,12 @@ async function place(act: Act, contact: OwnContact, others: OwnContact[], wanted
     return { ...contact, position };
 }
 
-export async function addContact(act: Act, { position, ...details }: ContactInput): Promise<OwnContact> {
+export async function addContact(act: Act, { requestId, position, ...details }: ContactInput): Promise<OwnContact> {
+    const { id, isRepeat } = await claimId(act, 'contacts', requestId);
+    if (isRepeat) return (await pickOwn(act, id)).contact;
     const others = await contactsOwnedBy(act.db, act.userId);
     if (others.length >= MAX_CONTACTS) throw new Refusal('too_many_contacts', { max: MAX_CONTACTS });
-    const contact = { ...details, id: randomUUID(), ownerId: act.userId, position: others.length };
+    const contact = { ...details, id, ownerId: act.userId, position: others.length };
     await act.db.insertInto('contacts').values(contact).execute();
     return place(act, { ...contact, sharedBusIds: [] }, others, position ?? others.length);
 }

@@ -4,7 +4,7 @@ import { requireGuardian, type BusAct } from '@/server/access';
 import { getBus } from '@/server/buses/buses';
 import { raiseRevision, recheckRiders } from '@/server/buses/revisions';
 import { addEntry } from '@/server/messages/thread';
-import { marksAfter, storeMarks } from '@/server/plans/marks';
+import { marksAfter, notOutranked, storeMarks } from '@/server/plans/marks';
 import { loadPlans, storeOutcome } from '@/server/plans/plans';
 import { refuseIf } from '@/server/refusal';
 import { timestamp, todayIn } from '@/server/time';
@@ -36,7 +36,7 @@ async function apply(act: BusAct, edit: Edit, ageMs: number): Promise<Receipt> {
     if (marks.length === 0) return { applied: false, reply: { kept, revision: (await getBus(db, busId)).revision } };
 
     await storeOutcome(db, outcome);
-    await storeMarks(act, marks);
+    await storeMarks(act, notOutranked(marks, newer));
     await addEntry(act, busId, entryFor(edit, outcome, userId));
     await recheckRiders(act, busId);
     return { applied: true, reply: { kept, revision: await raiseRevision(act, busId) } };

@@ -13,6 +13,13 @@ export function marksAfter({ db, sessionId }: Act, childIds: string[], madeAt: T
         .execute();
 }
 
+/** A late "stop routine" applies beside a newer one of the same date, whose mark must stay to beat the next late edit. */
+export function notOutranked(marks: PlanMark[], newer: PlanMark[]): PlanMark[] {
+    const slotOf = ({ childId, leg, kind, date }: PlanMark): string => [childId, leg, kind, date].join(' ');
+    const taken = new Set(newer.map(slotOf));
+    return marks.filter((mark) => !taken.has(slotOf(mark)));
+}
+
 export async function storeMarks({ db, sessionId }: Act, marks: PlanMark[]): Promise<void> {
     for (const batch of inBatches(marks)) {
         await db

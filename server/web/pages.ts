@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join, relative, sep } from 'node:path';
+import { join, normalize, relative, sep } from 'node:path';
 
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
@@ -60,8 +60,15 @@ export async function serveWebApp(web: FastifyInstance, { settings, publicUrl, o
         },
     });
 
-    web.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, ({ params: { '*': path } }, reply) => {
-        const page = `${path || 'index'}.html`;
-        return reply.sendFile(`/${pages.includes(page) ? page : path}`);
-    });
+    web.get<{ Params: { '*': string } }>(
+        '/*',
+        { schema: { hide: true } },
+        ({ params: { '*': path }, headers }, reply) => {
+            const page = `${path || 'index'}.html`;
+            // A person who mistypes an address is led into the app, and a program gets the usual refusal.
+            const isKnown = pages.includes(page) || files.includes(normalize(path));
+            if (path && !isKnown && headers.accept?.startsWith('text/html')) return reply.redirect('/');
+            return reply.sendFile(`/${pages.includes(page) ? page : path}`);
+        },
+    );
 }

@@ -41,6 +41,7 @@ function distinct<Item>(items: Item[]): Item[] {
 }
 
 const id = z.string().regex(ID_PATTERN).toLowerCase();
+const requestId = id.nullish().describe('The same one again makes nothing new, so a retry is safe');
 const date = checked(checkDate).describe('YYYY-MM-DD');
 const email = checked(checkEmail);
 const locale = checked((tag) => {
@@ -67,12 +68,13 @@ export const accountPatchSchema = z
     })
     .partial();
 
-export const busSchema = z.object({
+const busFields = z.object({
     name: text('busName'),
     schoolName: text('schoolName'),
     timeZone: checked(checkTimeZone).describe('An IANA zone name'),
 });
-export const busPatchSchema = busSchema.partial();
+export const busSchema = busFields.extend({ requestId });
+export const busPatchSchema = busFields.partial();
 
 export const inviteSchema = z.object({ code: checked(checkInviteCode) });
 /** A code that could never have been issued is answered, and counted, as an unknown one. */
@@ -80,8 +82,8 @@ export const joinSchema = z.object({ code: z.string() });
 
 export const memberPatchSchema = z.object({ role: z.enum(ROLES) }).partial();
 
-export const childSchema = z.object({ name: text('childName') });
-export const childPatchSchema = childSchema.partial();
+export const childSchema = z.object({ requestId, name: text('childName') });
+export const childPatchSchema = childSchema.omit({ requestId: true }).partial();
 
 const scope = z
     .discriminatedUnion('type', [
@@ -115,7 +117,7 @@ export const editSchema = z
     }));
 
 export const holidaySchema = z
-    .object({ startDate: date, endDate: date.nullish(), label: text('holidayLabel') })
+    .object({ requestId, startDate: date, endDate: date.nullish(), label: text('holidayLabel') })
     .transform((holiday) => ({ ...holiday, endDate: holiday.endDate ?? holiday.startDate }));
 
 export const postSchema = z.object({ id: id.nullish(), body: text('message') });
@@ -146,11 +148,13 @@ function readPhone(typed: string, region: CountryCode | null | undefined, contex
     return problem ? report(context, { ...problem, field: 'phone' }) : value;
 }
 
-export const contactSchema = contactFields.transform(({ phone, region, relation = '', ...rest }, context) => ({
-    ...rest,
-    relation,
-    ...readPhone(phone, region, context),
-}));
+export const contactSchema = contactFields
+    .extend({ requestId })
+    .transform(({ phone, region, relation = '', ...rest }, context) => ({
+        ...rest,
+        relation,
+        ...readPhone(phone, region, context),
+    }));
 export const contactPatchSchema = contactFields.partial().transform(({ phone, region, ...rest }, context) => ({
     ...rest,
     ...(phone === undefined ? undefined : readPhone(phone, region, context)),

@@ -1,5 +1,5 @@
 import type { Bus, BusSummary, Invite, Role } from '@/src/domain/types';
-import { client } from '@/src/services/client';
+import { client, type Repeatable } from '@/src/services/client';
 
 export type BusDetails = Omit<Bus, 'id'>;
 
@@ -7,7 +7,7 @@ export async function fetchBuses(): Promise<BusSummary[]> {
     return (await client.get<{ buses: BusSummary[] }>('/buses')).data.buses;
 }
 
-export async function createBus(bus: Bus): Promise<Bus> {
+export async function createBus(bus: Repeatable<BusDetails>): Promise<Bus> {
     return (await client.post<Bus>('/buses', bus)).data;
 }
 

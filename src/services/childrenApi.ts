@@ -1,6 +1,6 @@
-import { client } from '@/src/services/client';
+import { client, type Repeatable } from '@/src/services/client';
 
-export async function addChild(busId: string, child: { id: string; name: string }): Promise<void> {
+export async function addChild(busId: string, child: Repeatable<{ name: string }>): Promise<void> {
     await client.post(`/buses/${busId}/children`, child);
 }
 

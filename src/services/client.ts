@@ -8,6 +8,9 @@ export const TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 const RULE_STATUSES = [400, 409];
 
+/** The body of a request that creates something, and is safe to send twice. */
+export type Repeatable<Details> = Details & { requestId?: string };
+
 type Hooks = {
     token: () => string | null;
     onReachable: (reachable: boolean) => void;

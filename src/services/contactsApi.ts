@@ -1,5 +1,5 @@
 import type { OwnContact } from '@/src/domain/types';
-import { client } from '@/src/services/client';
+import { client, type Repeatable } from '@/src/services/client';
 
 export type ContactDetails = { name: string; relation: string; phone: string; region?: string };
 
@@ -7,7 +7,7 @@ export async function fetchContacts(): Promise<OwnContact[]> {
     return (await client.get<{ contacts: OwnContact[] }>('/contacts')).data.contacts;
 }
 
-export async function createContact(details: ContactDetails & { id?: string }): Promise<OwnContact> {
+export async function createContact(details: Repeatable<ContactDetails>): Promise<OwnContact> {
     return (await client.post<OwnContact>('/contacts', details)).data;
 }
 

@@ -1,5 +1,5 @@
 import type { Edit, EditReply, Holiday, IsoDate, Snapshot } from '@/src/domain/types';
-import { client, TIMEOUT_MS } from '@/src/services/client';
+import { client, TIMEOUT_MS, type Repeatable } from '@/src/services/client';
 
 export type SnapshotRequest = { etag?: string; from?: IsoDate; wait?: number; signal?: AbortSignal };
 
@@ -22,7 +22,7 @@ export async function postEdit(busId: string, edit: Edit, ageMs: number): Promis
     return (await client.post<EditReply>(`/buses/${busId}/edits`, { ...edit, ageMs })).data;
 }
 
-export async function addHoliday(busId: string, holiday: Holiday): Promise<void> {
+export async function addHoliday(busId: string, holiday: Repeatable<Omit<Holiday, 'id'>>): Promise<void> {
     await client.post(`/buses/${busId}/holidays`, holiday);
 }
 

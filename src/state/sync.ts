@@ -75,6 +75,8 @@ async function follow(busId: string | null, signal: AbortSignal): Promise<void> 
         } catch (error) {
             if (signal.aborted) return;
             if (busId) useBuses.setState({ copyFailure: failureOf(error) });
+            // A day that has slipped out of the allowed years must not keep today's Board from loading.
+            if (failureOf(error).code === 'date_too_far') useBuses.setState({ reachBack: undefined });
             useConnection.setState({ behind: true });
             phase = 'backing off';
             await pause(retryDelay(failures++), signal);
