@@ -16,7 +16,7 @@ export default function Shell(): ReactElement {
                     <title>{t('app.name')}</title>
                 </Head>
             )}
-            <AppText variant="display" tone="main" level={1}>
+            <AppText variant="display" tone="main" level={1} style={styles.name}>
                 {t('app.name')}
             </AppText>
         </View>
@@ -24,6 +24,8 @@ export default function Shell(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    // Inter is not loaded yet, and on a slow line it would hold up the app's code.
+    name: { fontFamily: 'System', fontWeight: '800' },
     shell: {
         flex: 1,
         alignItems: 'center',

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listStyles, type ListProps } from '@/components/ui/listParts';
@@ -12,9 +12,6 @@ function PlainCell<Item>({ item, render, wholeRow, far }: CellProps<Item>): Reac
 }
 
 const Cell = memo(PlainCell) as typeof PlainCell;
-
-/** From here on the browser lays an item out only as it nears the window. */
-const FAR = 40;
 
 /**
  * A plain list, because FlashList's recycling scrambles the reading order on the web.
@@ -32,27 +29,34 @@ export default function List<Item>({
     fromEnd,
 }: ListProps<Item>): ReactElement {
     const windowful = Math.ceil(useWindowDimensions().height / itemHeight) * columns;
-    const renderLater = useDeferredValue<typeof renderItem | null>(renderItem, null);
+    const current = useMemo(() => ({ items, renderItem }), [items, renderItem]);
+    const settled = useDeferredValue<typeof current | null>(current, null);
+
+    const inView = (fromEnd ? items.slice(-windowful) : items.slice(0, windowful)).map((item) => ({
+        item,
+        render: renderItem,
+    }));
+    const keysInView = new Set(inView.map(({ item }) => keyOf(item)));
+    const rest = settled
+        ? settled.items
+              .filter((item) => !keysInView.has(keyOf(item)))
+              .map((item) => ({ item, render: settled.renderItem }))
+        : [];
+    const cells = fromEnd ? [...rest, ...inView] : [...inView, ...rest];
 
     return (
         <Scroller style={fromEnd && styles.fromEnd} contentContainerStyle={listStyles.content}>
             {header && <View style={listStyles.edge}>{header}</View>}
             <div style={{ display: 'grid', gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` }}>
-                {items.map((item, index) => {
-                    const distance = fromEnd ? items.length - 1 - index : index;
-                    const render = distance < windowful ? renderItem : renderLater;
-                    return (
-                        render && (
-                            <Cell
-                                key={keyOf(item)}
-                                item={item}
-                                render={render}
-                                wholeRow={spansRow?.(item)}
-                                far={!fromEnd && distance >= FAR}
-                            />
-                        )
-                    );
-                })}
+                {cells.map(({ item, render }, index) => (
+                    <Cell
+                        key={keyOf(item)}
+                        item={item}
+                        render={render}
+                        wholeRow={spansRow?.(item)}
+                        far={!fromEnd && index >= 2 * windowful}
+                    />
+                ))}
             </div>
             {footer && <View style={listStyles.edge}>{footer}</View>}
         </Scroller>
@@ -61,6 +65,7 @@ export default function List<Item>({
 
 const cell = { display: 'flex', flexDirection: 'column', padding: space.xs } as const;
 const rowCell = { ...cell, gridColumn: '1 / -1' } as const;
+// The browser lays it out only as it nears the window.
 const farCell = { ...cell, contentVisibility: 'auto', containIntrinsicHeight: 'auto 80px' } as const;
 
 const styles = StyleSheet.create({

@@ -26,13 +26,18 @@ function installOnceBoardShows(): void {
     }, SETTLE_MS);
 }
 
+async function restore(): Promise<void> {
+    // A font or catalog that won't load must not keep anyone from the saved Board.
+    await Promise.allSettled([restoreSession(), restorePreferences(), restorePendingInvite(), loadFonts()]);
+    // Lets the request for the Board leave first, so that it travels while the screens are drawn.
+    await new Promise((resolve) => setTimeout(resolve));
+    useSession.setState({ restored: true });
+    installOnceBoardShows();
+}
+
 /** Reads the device, then follows the server. Returns the function that stops it. */
 export function launch(): () => void {
     const stops = [onLink(takeInviteLink), onOtherTabWrite(followOtherTab), startSync()];
-    // A font or catalog that won't load must not keep anyone from the saved Board.
-    void Promise.allSettled([restoreSession(), restorePreferences(), restorePendingInvite(), loadFonts()]).then(() => {
-        useSession.setState({ restored: true });
-        installOnceBoardShows();
-    });
+    void restore();
     return () => stops.forEach((stop) => stop());
 }

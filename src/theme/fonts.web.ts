@@ -6,7 +6,7 @@ export function fontOfWeight(weight: 500 | 700 | 800): Pick<TextStyle, 'fontFami
     return { fontFamily: '"Inter Variable", system-ui, sans-serif', fontWeight: `${weight}` };
 }
 
-/** The page does not wait for its icons: every status has its word too. */
+/** The page waits for neither font: text shows in the system's meanwhile, and every status has its word. */
 export async function loadFonts(): Promise<void> {
-    Feather.loadFont().catch(() => undefined);
+    void Promise.allSettled([document.fonts.load('1em "Inter Variable"', 'e'), Feather.loadFont()]);
 }
