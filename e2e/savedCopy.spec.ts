@@ -57,8 +57,9 @@ test('signing out wipes the saved copy, in every tab and with no network too', a
 
 test('a 401 returns to Sign in and wipes the saved copy', async ({ elm: { sam } }) => {
     const page = await openWithCopy(sam);
+    await page.goto('about:blank');
     await sam.call('POST', '/auth/signout');
-    await page.reload();
+    await page.goto('/board');
 
     await expect(banner(page, 'You are signed out.')).toBeVisible();
     await expect(title(page)).toHaveText('Sign in');

@@ -41,18 +41,18 @@ export default function OwnChildCard({ childId, name, faces, nothingShared, onEd
     return (
         <Card own style={styles.card}>
             <Tap
-                aria-label={`${AM.spoken} ${PM.spoken} ${t('board.changePlan')}`}
+                summary={`${AM.spoken} ${PM.spoken} ${t('board.changePlan')}`}
                 onPress={() => onEdit(childId)}
                 style={styles.plan}
             >
-                <View aria-hidden style={styles.top}>
+                <View style={styles.top}>
                     <View style={styles.words}>
                         <AppText variant="heading">{name}</AppText>
                         {oneCaption && <Caption face={AM} />}
                     </View>
                     <Icon name="edit-2" />
                 </View>
-                <View aria-hidden style={[styles.legs, !cramped && styles.sideBySide]}>
+                <View style={[styles.legs, !cramped && styles.sideBySide]}>
                     {LEGS.map((leg) => (
                         <View key={leg} style={[styles.leg, !cramped && styles.words]}>
                             <AppText variant="tiny">{t(`legs.${leg}`)}</AppText>

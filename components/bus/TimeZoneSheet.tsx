@@ -21,7 +21,8 @@ export default function TimeZoneSheet({ value, onChange, onClose }: Props): Reac
                     searchLabel={t('busForm.searchZone')}
                     options={[...new Set([value, ...zones.value.TIME_ZONES])].map((zone) => ({
                         value: zone,
-                        label: zoneLabel(zone),
+                        // Lets a long name break after its region.
+                        label: zoneLabel(zone).replace('/', '/\u200b'),
                     }))}
                     value={value}
                     onPick={(zone) => {

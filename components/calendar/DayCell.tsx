@@ -29,7 +29,7 @@ export default function DayCell({ date: day }: Props): ReactElement | null {
         <Tap
             ref={refFor?.(date)}
             id={`day-${date}`}
-            aria-label={spoken}
+            summary={spoken}
             onPress={() => month.onPress(date)}
             style={[
                 styles.cell,
@@ -43,14 +43,7 @@ export default function DayCell({ date: day }: Props): ReactElement | null {
             {holiday !== undefined && (
                 <>
                     <Icon name="sun" tone={tone} size={14} />
-                    <AppText
-                        aria-hidden
-                        variant="footnote"
-                        tone={tone}
-                        numberOfLines={1}
-                        selectable={false}
-                        maxScale={1}
-                    >
+                    <AppText variant="footnote" tone={tone} numberOfLines={1} selectable={false} maxScale={1}>
                         {holiday}
                     </AppText>
                 </>

@@ -46,6 +46,6 @@ export default function AppText({
 }
 
 const styles = StyleSheet.create({
-    text: { flexShrink: 1, maxWidth: '100%' },
+    text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
     centered: { textAlign: 'center' },
 });

@@ -38,6 +38,6 @@ export default function Icon({ name, tone, size = 18 }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    icon: { fontFamily: Feather.getFontFamily() },
+    icon: { flexShrink: 0, fontFamily: Feather.getFontFamily() },
     mirrored: { transform: [{ scaleX: -1 }] },
 });
