@@ -14,6 +14,7 @@ await whenStale({ stamp: 'dist/server/.built', paths: [...shared, 'server'] }, (
         format: 'esm',
         target: 'node20',
         packages: 'external',
+        banner: { js: '#!/usr/bin/env node' },
         // Node can't import JSON as Metro does, so the list of zones goes into the bundle.
         alias: { '@vvo/tzdb/time-zones-names.json': './node_modules/@vvo/tzdb/time-zones-names.json' },
     }),

@@ -118,5 +118,6 @@ async function openApp(device, network) {
     device.apps.push(app);
     app.stop = app.launch();
     await quiet();
+    await vi.advanceTimersByTimeAsync(0);
     return app;
 }
