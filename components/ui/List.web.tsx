@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -30,7 +31,8 @@ export default function List<Item>({
 }: ListProps<Item>): ReactElement {
     const windowful = Math.ceil(useWindowDimensions().height / itemHeight) * columns;
     const current = useMemo(() => ({ items, renderItem }), [items, renderItem]);
-    const settled = useDeferredValue<typeof current | null>(current, null);
+    // A tab that is out of sight must not hold up the one that is open.
+    const settled = useDeferredValue(useIsFocused() ? current : null, null);
 
     const inView = (fromEnd ? items.slice(-windowful) : items.slice(0, windowful)).map((item) => ({
         item,
