@@ -2,14 +2,12 @@ import type { Db } from '@/server/db/tables';
 import { countUnread } from '@/server/messages/thread';
 import { loadRiders } from '@/server/plans/plans';
 import { todayIn } from '@/server/time';
-import { countStatuses, plansFor } from '@/src/domain/effectiveStatus';
+import { countsByLeg } from '@/src/domain/effectiveStatus';
 import type { BusSummary, IsoDate } from '@/src/domain/types';
 
 async function countsOn(db: Db, busId: string, date: IsoDate): Promise<BusSummary['today']['counts']> {
     const { children, plans } = await loadRiders(db, busId, { startDate: date, endDate: date });
-    const morning = plansFor(plans, { date, leg: 'AM' });
-    const afternoon = plansFor(plans, { date, leg: 'PM' });
-    return morning && afternoon && { AM: countStatuses(children, morning), PM: countStatuses(children, afternoon) };
+    return countsByLeg({ ...plans, children }, date);
 }
 
 export async function summariesFor(db: Db, userId: string, now: number): Promise<BusSummary[]> {

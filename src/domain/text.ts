@@ -20,10 +20,6 @@ export function cleanText(typed: string, kind: TextKind): string {
     return kind === 'message' ? text.replace(/\r\n?/g, '\n') : text.replace(/[\t-\r \u2028\u2029]+/g, ' ');
 }
 
-export function textLength(typed: string, kind: TextKind): number {
-    return countGraphemes(cleanText(typed, kind));
-}
-
 export function checkOptionalText(typed: string, kind: TextKind): Checked<string> {
     const value = cleanText(typed, kind);
     const max = TEXT_LIMITS[kind];
